@@ -1,0 +1,65 @@
+package canvas
+
+import (
+	"bytes"
+	"fmt"
+	"image"
+
+	"github.com/gen2brain/webp"
+	"golang.org/x/image/draw"
+)
+
+// Resize returns source resampled to width × height pixels.
+func Resize(source image.Image, width, height int) *image.RGBA {
+	result := image.NewRGBA(image.Rect(0, 0, width, height))
+	draw.CatmullRom.Scale(result, result.Rect, source, source.Bounds(), draw.Src, nil)
+	return result
+}
+
+// Bitmap returns a Paint that stretches source over box. Source aliases if it has more than twice
+// the pixels per side that box covers.
+func Bitmap(source *image.RGBA, box Box) Paint {
+	scaleX, scaleY := float64(source.Rect.Dx())/box.Width, float64(source.Rect.Dy())/box.Height
+	return func(point Point) Color {
+		return sampleBilinear(source, (point.X-box.X)*scaleX, (point.Y-box.Y)*scaleY)
+	}
+}
+
+// EncodeWebP returns source as lossy WebP with transparency and without metadata.
+func EncodeWebP(source image.Image) ([]byte, error) {
+	// The encoder reads straight alpha; premultiplied pixels would give dark fringes.
+	straight := image.NewNRGBA(source.Bounds())
+	draw.Draw(straight, straight.Rect, source, straight.Rect.Min, draw.Src)
+	var buffer bytes.Buffer
+	if err := webp.Encode(&buffer, straight, webp.Options{Quality: 88, Method: 2}); err != nil {
+		return nil, fmt.Errorf("encode WebP: %w", err)
+	}
+	return buffer.Bytes(), nil
+}
+
+func sampleBilinear(source *image.RGBA, x, y float64) Color {
+	left, right, ratioX := getNeighbors(x, source.Rect.Dx())
+	top, bottom, ratioY := getNeighbors(y, source.Rect.Dy())
+	topRow, bottomRow := source.Pix[top*source.Stride:], source.Pix[bottom*source.Stride:]
+	var channels [4]float64
+	for index := range channels {
+		upper := Lerp(float64(topRow[left*4+index]), float64(topRow[right*4+index]), ratioX)
+		lower := Lerp(float64(bottomRow[left*4+index]), float64(bottomRow[right*4+index]), ratioX)
+		channels[index] = Lerp(upper, lower, ratioY)
+	}
+	if channels[3] == 0 {
+		return Color{}
+	}
+	inverseAlpha := 1 / channels[3]
+	return Color{min(1, channels[0]*inverseAlpha), min(1, channels[1]*inverseAlpha), min(1, channels[2]*inverseAlpha), channels[3] / 255}
+}
+
+// getNeighbors returns the two pixel indexes around position, and the weight of the second.
+func getNeighbors(position float64, pixelCount int) (first, second int, ratio float64) {
+	position -= 0.5
+	if position <= 0 {
+		return 0, 0, 0
+	}
+	first = min(int(position), pixelCount-1)
+	return first, min(first+1, pixelCount-1), position - float64(int(position))
+}
