@@ -165,6 +165,70 @@ paths:
       responses:
         '204': { description: The event is counted. }
         default: { $ref: '#/components/responses/Error' }
+  /t/{slug}:
+    get:
+      operationId: getSharePage
+      tags: [web]
+      summary: The web page of a published tier list, in the language of `Accept-Language`
+      parameters: [{ $ref: '#/components/parameters/Slug' }]
+      responses:
+        '200': { description: The page., content: { text/html: {} } }
+        '404': { description: The page for an unknown or removed link., content: { text/html: {} } }
+        default: { $ref: '#/components/responses/Error' }
+  /t/{slug}/preview.jpg:
+    get:
+      operationId: getSharePreview
+      tags: [web]
+      summary: The 1200 × 630 link preview
+      parameters: [{ $ref: '#/components/parameters/Slug' }]
+      responses:
+        '200': { description: The image., content: { image/jpeg: {} } }
+        default: { $ref: '#/components/responses/Error' }
+  /media/{path}:
+    get:
+      operationId: getMedia
+      tags: [web]
+      summary: Artwork, a tag icon, a product photo or a logo, at the `MediaUrl` that the catalog gives
+      parameters:
+        - name: path
+          in: path
+          required: true
+          description: The rest of the `MediaUrl`, slashes included.
+          schema: { type: string }
+      responses:
+        '200': { description: The image., content: { image/*: {} } }
+        default: { $ref: '#/components/responses/Error' }
+  /.well-known/apple-app-site-association:
+    get:
+      operationId: getAppleAppSiteAssociation
+      tags: [web]
+      summary: Claims `/t/*` for the iOS app
+      responses:
+        '200': { description: The association., content: { application/json: {} } }
+        default: { $ref: '#/components/responses/Error' }
+  /.well-known/assetlinks.json:
+    get:
+      operationId: getAssetLinks
+      tags: [web]
+      summary: Claims `/t/*` for the Android app
+      responses:
+        '200': { description: The statement list., content: { application/json: {} } }
+        default: { $ref: '#/components/responses/Error' }
+  /healthz:
+    get:
+      operationId: getLiveness
+      tags: [probe]
+      summary: Liveness probe
+      responses:
+        '200': { description: The process serves requests., content: { text/plain: {} } }
+  /readyz:
+    get:
+      operationId: getReadiness
+      tags: [probe]
+      summary: Readiness probe
+      responses:
+        '200': { description: The database answers., content: { text/plain: {} } }
+        default: { $ref: '#/components/responses/Error' }
 components:
   parameters:
     DeviceKey:
@@ -192,7 +256,14 @@ components:
       type: object
       required: [code, message]
       properties:
-        code: { type: string, description: A stable identifier of the cause. }
+        code:
+          type: string
+          description: |
+            A stable identifier of the cause.
+            400: `invalid_request`, `invalid_device_key`, `invalid_barcode`, `invalid_tier_list`.
+            403: `wrong_delete_token`. 404: `not_found`, `unknown_flavor`.
+            405: `method_not_allowed`. 408: `incomplete_body`. 413: `body_too_large`. 429: `rate_limited`.
+            500: `internal_error`. 503: `unavailable`.
         message: { type: string, description: The cause in English. }
     Id: { type: string, maxLength: 120, pattern: '^[a-z0-9]+(-[a-z0-9]+)*$' }
     Barcode:
