@@ -25,7 +25,7 @@ func drawBrandName(label *canvas.Canvas, design *design, layout labelLayout) {
 	if len(lines) == 0 {
 		return
 	}
-	availableWidth, textWidth := layout.radius*1.56, getMaxWidth(lines)
+	availableWidth, textWidth := layout.radius*1.56, typeset.GetMaxWidth(lines)
 	lineCount := float64(len(lines))
 	fontSize := min(layout.brandHeight/lineCount*(0.7+0.2*lineCount), availableWidth/textWidth/minCondensation)
 	if textWidth*fontSize > availableWidth {
@@ -62,7 +62,7 @@ func getInkColors(background color) (ink, shadow color) {
 // the fonts cannot draw the name.
 func splitBrandName(name string) []typeset.Line {
 	best := typeset.Layout(name, maxLineWidth, 1)
-	if getMaxWidth(best) <= maxSingleLineWidth {
+	if typeset.GetMaxWidth(best) <= maxSingleLineWidth {
 		return best
 	}
 	words := strings.Fields(name)
@@ -71,17 +71,9 @@ func splitBrandName(name string) []typeset.Line {
 			typeset.Layout(strings.Join(words[:index], " "), maxLineWidth, 1),
 			typeset.Layout(strings.Join(words[index:], " "), maxLineWidth, 1)...,
 		)
-		if len(best) == 1 || getMaxWidth(lines) < getMaxWidth(best) {
+		if len(best) == 1 || typeset.GetMaxWidth(lines) < typeset.GetMaxWidth(best) {
 			best = lines
 		}
 	}
 	return best
-}
-
-func getMaxWidth(lines []typeset.Line) float64 {
-	width := 0.0
-	for _, line := range lines {
-		width = max(width, line.Width)
-	}
-	return width
 }

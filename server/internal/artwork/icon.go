@@ -88,7 +88,7 @@ func loadIcon(filePath string) ([]*image.RGBA, error) {
 	}
 	var copies []*image.RGBA
 	for size := source.Bounds().Dx(); size >= 5; size /= 2 {
-		resized := canvas.Resize(source, size, size)
+		resized := canvas.ResizeToFit(source, size)
 		copies, source = append(copies, resized), resized
 	}
 	return copies, nil

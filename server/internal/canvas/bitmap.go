@@ -9,8 +9,11 @@ import (
 	"golang.org/x/image/draw"
 )
 
-// Resize returns source resampled to width × height pixels.
-func Resize(source image.Image, width, height int) *image.RGBA {
+// ResizeToFit returns source resampled so that its longer side has size pixels.
+func ResizeToFit(source image.Image, size int) *image.RGBA {
+	sourceSize := source.Bounds().Size()
+	longerSide := max(sourceSize.X, sourceSize.Y)
+	width, height := max(1, sourceSize.X*size/longerSide), max(1, sourceSize.Y*size/longerSide)
 	result := image.NewRGBA(image.Rect(0, 0, width, height))
 	draw.CatmullRom.Scale(result, result.Rect, source, source.Bounds(), draw.Src, nil)
 	return result

@@ -16,6 +16,17 @@ const CapHeight = 0.727
 type Line struct {
 	Outline canvas.Path
 	Width   float64
+	// IsRightToLeft is the direction of the line's paragraph.
+	IsRightToLeft bool
+}
+
+// GetMaxWidth returns the width of the widest line, or 0 if there is none.
+func GetMaxWidth(lines []Line) float64 {
+	width := 0.0
+	for _, line := range lines {
+		width = max(width, line.Width)
+	}
+	return width
 }
 
 // AlignLeft returns the outline at fontSize, with the left end of the baseline at origin.

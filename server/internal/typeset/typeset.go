@@ -56,6 +56,7 @@ func Layout(text string, maxWidth float64, maxLineCount int) []Line {
 	for index, lineRuns := range wrappedLines {
 		slices.SortFunc(lineRuns, func(a, b shaping.Output) int { return cmp.Compare(a.VisualIndex, b.VisualIndex) })
 		lines[index] = traceLine(lineRuns)
+		lines[index].IsRightToLeft = direction == di.DirectionRTL
 	}
 	return lines
 }

@@ -1,0 +1,98 @@
+package preview
+
+import (
+	"fmt"
+	"strings"
+
+	"sipdex/server/internal/artwork"
+	"sipdex/server/internal/canvas"
+	"sipdex/server/internal/tierstyle"
+	"sipdex/server/internal/typeset"
+)
+
+// genericTitle replaces a name that the fonts cannot draw. All five languages use this term.
+const genericTitle = "Tier list"
+
+var titleBox = canvas.Box{X: 40, Y: 112, Width: 372, Height: 190}
+
+// featuredBoxes are for the first, second and third flavor.
+var featuredBoxes = []canvas.Box{
+	{X: 72, Y: 318, Width: 290, Height: 290},
+	{X: -4, Y: 372, Width: 210, Height: 210},
+	{X: 222, Y: 372, Width: 210, Height: 210},
+}
+
+// drawSidebar draws the background, the logo, the title and the highest-ranked flavors.
+func drawSidebar(target *canvas.Canvas, list TierList) error {
+	featured := getFeaturedFlavors(list)
+	glowColor := artwork.GetPrimaryColor(featured[0])
+	target.FillAll(func(point canvas.Point) canvas.Color {
+		x, y := (point.X-215)/430, (point.Y-520)/430
+		falloff := max(0, 1-x*x-y*y)
+		return backgroundColor.Mix(glowColor, 0.42*falloff*falloff*falloff)
+	})
+
+	if err := drawPNG(target, tierstyle.Logo, canvas.Box{X: titleBox.X, Y: 36, Width: 52, Height: 52}, 15); err != nil {
+		return fmt.Errorf("draw logo: %w", err)
+	}
+	wordmark := typeset.Layout("Sipdex", typeset.Unlimited, 1)[0]
+	target.Fill(wordmark.AlignLeft(canvas.Point{X: titleBox.X + 66, Y: 73}, 30), canvas.Solid(primaryColor))
+
+	lines, fontSize := layoutTitle(list.Name)
+	for index, line := range lines {
+		baseline := canvas.Point{X: titleBox.X, Y: titleBox.Y + fontSize*(0.9+titleLineHeight*float64(index))}
+		if line.IsRightToLeft {
+			baseline.X += titleBox.Width - line.Width*fontSize
+		}
+		target.Fill(line.AlignLeft(baseline, fontSize), canvas.Solid(textColor))
+	}
+
+	for index := len(featured) - 1; index >= 0; index-- {
+		drawArtwork(target, featured[index], featuredBoxes[index])
+	}
+	return nil
+}
+
+// getFeaturedFlavors returns the highest-ranked flavors that are shown as artwork, or else a
+// Sipdex can. Thumbnails are too small for the sidebar.
+func getFeaturedFlavors(list TierList) []artwork.Flavor {
+	var flavors []artwork.Flavor
+	for _, tier := range tierstyle.Tiers {
+		for _, entry := range list.Rows[tier.Letter] {
+			if entry.Artwork != nil && entry.Thumbnail == nil && len(flavors) < len(featuredBoxes) {
+				flavors = append(flavors, *entry.Artwork)
+			}
+		}
+	}
+	if len(flavors) == 0 {
+		return []artwork.Flavor{{Category: "energy", BrandName: "Sipdex"}}
+	}
+	return flavors
+}
+
+const (
+	titleLineHeight  = 1.14
+	maxTitleFontSize = 62
+	minTitleFontSize = 30
+)
+
+// layoutTitle returns the largest font size at which name fits without a break inside a word, or
+// else the smallest size.
+func layoutTitle(name string) (lines []typeset.Line, fontSize float64) {
+	if len(typeset.Layout(name, typeset.Unlimited, 1)) == 0 {
+		name = genericTitle
+	}
+	widestWord := 0.0
+	for word := range strings.FieldsSeq(name) {
+		widestWord = max(widestWord, typeset.GetMaxWidth(typeset.Layout(word, typeset.Unlimited, 1)))
+	}
+	for fontSize = maxTitleFontSize; ; fontSize -= 4 {
+		maxWidth, maxLineCount := titleBox.Width/fontSize, int(titleBox.Height/fontSize/titleLineHeight)
+		if fontSize <= minTitleFontSize {
+			return typeset.Layout(name, maxWidth, maxLineCount), fontSize
+		}
+		if lines = typeset.Layout(name, maxWidth, maxLineCount+1); len(lines) <= maxLineCount && widestWord < maxWidth {
+			return lines, fontSize
+		}
+	}
+}
