@@ -16,8 +16,8 @@ const (
 	maxLineWidth = 12
 	lineHeight   = 0.94
 	italicSlant  = 0.17
-	// minWhiteContrast is WCAG's ratio for large text.
-	minWhiteContrast = 3
+	// minInkContrast is WCAG's ratio for large text.
+	minInkContrast = 3
 )
 
 func drawBrandName(label *canvas.Canvas, design *design, layout labelLayout) {
@@ -25,7 +25,7 @@ func drawBrandName(label *canvas.Canvas, design *design, layout labelLayout) {
 	if len(lines) == 0 {
 		return
 	}
-	availableWidth, textWidth := layout.radius*1.56, typeset.GetMaxWidth(lines)
+	availableWidth, textWidth := layout.radius*1.5, typeset.GetMaxWidth(lines)
 	lineCount := float64(len(lines))
 	fontSize := min(layout.brandHeight/lineCount*(0.7+0.2*lineCount), availableWidth/textWidth/minCondensation)
 	if textWidth*fontSize > availableWidth {
@@ -38,7 +38,7 @@ func drawBrandName(label *canvas.Canvas, design *design, layout labelLayout) {
 		slant = italicSlant
 	}
 
-	ink, shadow := getInkColors(design.primary)
+	ink, shadow := getInkColors(design, layout)
 	for index, line := range lines {
 		centerY := layout.brandY + (float64(index)-(lineCount-1)/2)*lineHeight*fontSize
 		getOutline := func(offsetY float64) canvas.Path {
@@ -51,11 +51,20 @@ func drawBrandName(label *canvas.Canvas, design *design, layout labelLayout) {
 	}
 }
 
-func getInkColors(background color) (ink, shadow color) {
-	if canvas.Contrast(canvas.White, background) >= minWhiteContrast {
+func getBrandBackground(design *design, layout labelLayout) color {
+	if layout.getHeaderColor != nil {
+		return layout.getHeaderColor(design.primary)
+	}
+	return design.primary
+}
+
+// getInkColors returns white, or else a dark shade of the flavor's color.
+func getInkColors(design *design, layout labelLayout) (ink, shadow color) {
+	background := getBrandBackground(design, layout)
+	if canvas.Contrast(canvas.White, background) >= minInkContrast {
 		return canvas.White, background.Darken(0.6).WithAlpha(0.6)
 	}
-	return background.Darken(0.85).Mix(canvas.RGB(0x1F2933), 0.4), canvas.White.WithAlpha(0.4)
+	return darkenToContrast(design.primary, background, 6.5), canvas.White.WithAlpha(0.4)
 }
 
 // splitBrandName returns one line, or the two lines that are closest in width. It returns none if

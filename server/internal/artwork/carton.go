@@ -26,6 +26,7 @@ func drawCarton(target *canvas.Canvas, design *design, label *canvas.Canvas) {
 	ridgeCorner := point{X: ridgeRight, Y: cartonRidgeY}
 	fillPolygon := func(paint canvas.Paint, points ...point) { target.Fill(canvas.Path{points}, paint) }
 
+	target.FillGlow(point{X: centerX + 2, Y: cartonBottom - 0.5}, 56, 5, shadowColor.WithAlpha(0.45))
 	// Each face extends under the next one, so that no seam shows between them.
 	fillPolygon(func(p point) color {
 		return design.primary.Darken(canvas.Lerp(0.62, 0.4, canvas.Smoothstep(cartonRidgeY, cartonTop, p.Y)))
@@ -56,7 +57,7 @@ func drawCarton(target *canvas.Canvas, design *design, label *canvas.Canvas) {
 }
 
 func drawCartonCap(target *canvas.Canvas, center point) {
-	drawSoftEllipse(target, point{X: center.X + 2, Y: center.Y + 4}, 17, 11, shadowColor.WithAlpha(0.35))
+	target.FillGlow(point{X: center.X + 2, Y: center.Y + 4}, 17, 11, shadowColor.WithAlpha(0.35))
 	side := func(p point) color { return whiteCap.Darken(0.1 + 0.22*canvas.Smoothstep(-8, 12, p.X-center.X)) }
 	for offset := 2.0; offset > -3; offset-- {
 		target.Fill(canvas.Ellipse(point{X: center.X, Y: center.Y + offset}, 12, 8.5), side)

@@ -32,7 +32,10 @@ var containers = map[string]container{
 	},
 	"hydration": {
 		canvas.RGB(0x00ACC1),
-		labelLayout{radius: sportsBottleRadius, top: 74, bottom: 164, brandY: 91, brandHeight: 21, emblemY: 132, emblemRadius: 25, isItalic: true},
+		labelLayout{
+			radius: sportsBottleRadius, top: 74, bottom: 164, brandY: 91, brandHeight: 21, emblemY: 132, emblemRadius: 25, isItalic: true,
+			getHeaderColor: func(primary color) color { return primary.Darken(0.5).WithPeak(0.3).Mix(canvas.RGB(0x1B2940), 0.6) },
+		},
 		drawSportsBottle,
 	},
 	"icedtea": {
@@ -42,7 +45,10 @@ var containers = map[string]container{
 	},
 	"vitamin": {
 		canvas.RGB(0x43A047),
-		labelLayout{radius: waterBottleRadius, top: 72, bottom: 164, brandY: 89, brandHeight: 21, emblemY: 131, emblemRadius: 24},
+		labelLayout{
+			radius: waterBottleRadius, top: 72, bottom: 164, brandY: 89, brandHeight: 21, emblemY: 131, emblemRadius: 24,
+			getHeaderColor: func(color) color { return canvas.White },
+		},
 		drawWaterBottle,
 	},
 	"milkshake": {
@@ -52,7 +58,10 @@ var containers = map[string]container{
 	},
 	"syrup": {
 		canvas.RGB(0xC2185B),
-		labelLayout{radius: syrupBottleRadius, top: 88, bottom: 170, brandY: 104, brandHeight: 19, emblemY: 141, emblemRadius: 23},
+		labelLayout{
+			radius: syrupBottleRadius, top: 88, bottom: 170, brandY: 104, brandHeight: 19, emblemY: 141, emblemRadius: 23,
+			getHeaderColor: func(color) color { return canvas.RGB(0xFFF6E3) },
+		},
 		drawSyrupBottle,
 	},
 }
@@ -64,7 +73,7 @@ func getContainer(category string) container {
 	return containers["energy"]
 }
 
-func drawCan(target *canvas.Canvas, _ *design, label *canvas.Canvas) {
+func drawCan(target *canvas.Canvas, design *design, label *canvas.Canvas) {
 	const lidY = 15
 	metal := newMetal(silver)
 	drawLathe(target, []section{
@@ -84,6 +93,7 @@ func drawCan(target *canvas.Canvas, _ *design, label *canvas.Canvas) {
 	target.Fill(canvas.Ellipse(point{X: 5, Y: lidY + 1.1}, 11, 2.2), canvas.Solid(silver.Darken(0.4)))
 	target.Fill(canvas.Ellipse(point{X: 5, Y: lidY + 0.3}, 11, 2.1), canvas.Solid(silver.Lighten(0.8)))
 	target.Fill(canvas.Ellipse(point{X: 9, Y: lidY + 0.2}, 4.5, 1), canvas.Solid(silver.Darken(0.35)))
+	drawCondensation(target, design)
 }
 
 func drawTub(target *canvas.Canvas, design *design, label *canvas.Canvas) {
@@ -91,7 +101,7 @@ func drawTub(target *canvas.Canvas, design *design, label *canvas.Canvas) {
 	body := newPlastic(slateCap)
 	drawLathe(target, []section{
 		{newRibbedPlastic(slateCap, 34), []vertex{{0, lidY, 0}, {56, lidY, 3.5}, {56, 51, 0}}},
-		{newMetal(design.primary), []vertex{{56, 51, 0}, {57.5, 51.5, 0.5}, {57.5, 55, 1}, {52, 55, 0}}},
+		{newMetal(getCapColor(design.primary)), []vertex{{56, 51, 0}, {57.5, 51.5, 0.5}, {57.5, 55, 1}, {52, 55, 0}}},
 		{body.withShadowAbove(9), []vertex{{52, 55, 0}, {52, 58, 1}, {tubRadius, 61, 2}, {tubRadius, 64, 0}}},
 		{newPrint(label, tubRadius, 0.7), []vertex{{tubRadius, 64, 0}, {tubRadius, 174, 0}}},
 		{body, []vertex{{tubRadius, 174, 0}, {tubRadius, 184, 8}, {46, 184, 0}}},
@@ -106,7 +116,7 @@ func drawTub(target *canvas.Canvas, design *design, label *canvas.Canvas) {
 func drawSportsBottle(target *canvas.Canvas, design *design, label *canvas.Canvas) {
 	const radius = sportsBottleRadius
 	bottle := newClearBottle(design.primary, 47)
-	capColor := design.secondary.Mix(slateCap, 0.15).Lighten(0.08)
+	capColor := getCapColor(design.secondary)
 	drawLathe(target, []section{
 		{newPlastic(whiteCap), []vertex{{0, 7, 0}, {8, 7, 2}, {8, 12, 1}, {6, 13, 0}, {6, 16, 0}}},
 		{newPlastic(capColor), []vertex{{6, 16, 0}, {11, 16, 2}, {11.5, 21, 0}}},
@@ -119,7 +129,7 @@ func drawSportsBottle(target *canvas.Canvas, design *design, label *canvas.Canva
 
 func drawWaterBottle(target *canvas.Canvas, design *design, label *canvas.Canvas) {
 	const radius = waterBottleRadius
-	bottle := newClearBottle(design.primary.Lighten(0.15), 44)
+	bottle := newClearBottle(design.primary.Lighten(0.06), 44)
 	drawLathe(target, []section{
 		{newRibbedPlastic(whiteCap, 13), []vertex{{0, 10, 0}, {16, 10, 2}, {16, 23, 0}}},
 		{newPlastic(whiteCap).withShadowAbove(1.5), []vertex{{15.5, 23, 0}, {16.5, 25, 0}, {16.5, 27, 0}, {13, 27, 0}}},
@@ -132,7 +142,7 @@ func drawWaterBottle(target *canvas.Canvas, design *design, label *canvas.Canvas
 func drawMilkBottle(target *canvas.Canvas, design *design, label *canvas.Canvas) {
 	const radius = milkBottleRadius
 	drawLathe(target, []section{
-		{newRibbedPlastic(design.primary.Lighten(0.1), 18), []vertex{{0, 18, 0}, {26, 18, 3}, {26, 34, 1}, {22, 34, 0}}},
+		{newRibbedPlastic(getCapColor(design.primary), 18), []vertex{{0, 18, 0}, {26, 18, 3}, {26, 34, 1}, {22, 34, 0}}},
 		{newPlastic(canvas.RGB(0xFBF7F0)).withShadowAbove(6), []vertex{{22, 34, 0}, {22, 43, 5}, {36, 60, 0}}},
 		{newPrint(label, radius, 0.8), []vertex{{36, 60, 0}, {radius, 68.5, 11}, {radius, 184, 13}, {28, 184, 0}}},
 	})
@@ -140,11 +150,19 @@ func drawMilkBottle(target *canvas.Canvas, design *design, label *canvas.Canvas)
 
 func drawSyrupBottle(target *canvas.Canvas, design *design, label *canvas.Canvas) {
 	const radius = syrupBottleRadius
-	bottle := newClearBottle(design.primary.Darken(0.14), 45)
+	bottle := newClearBottle(design.primary.Darken(0.1), 52)
 	foil := newMetal(gold)
+	pourer := canvas.Polygon{{X: -3.4, Y: 28}, {X: -2.6, Y: 18}}.AppendCurve(point{X: -2, Y: 12}, point{X: 6, Y: 5})
+	pourer = append(pourer, point{X: 7, Y: 8.5}).AppendCurve(point{X: 2.4, Y: 13}, point{X: 2.6, Y: 18})
+	target.Fill(canvas.Path{append(pourer, point{X: 3.4, Y: 28})}, func(p point) color {
+		offset := p.X - 6*canvas.Smoothstep(20, 2, p.Y)
+		return silver.Darken(0.1 + 0.35*canvas.Smoothstep(-1, 3, offset)).Lighten(0.8 * getBand(offset, -1, 1.5, 1.2))
+	})
 	drawLathe(target, []section{
-		{foil, []vertex{{0, 7, 0}, {12, 7, 2}, {12, 15, 1}, {10.8, 16.5, 1}, {12, 18, 1}, {11.5, 21, 0}, {11.5, 33, 0}}},
-		{bottle, []vertex{{10.8, 33, 0}, {12, 55, 7}, {radius, 68, 16}, {radius, 86, 0}}},
+		{newMetal(silver), []vertex{{3.3, 22, 0}, {4, 25, 1}, {9, 26, 0}}},
+		{newPlastic(getCapColor(design.secondary)), []vertex{{9, 26, 0}, {11.5, 26, 1.5}, {11.5, 39, 0}}},
+		{foil, []vertex{{11.5, 39, 0}, {11.5, 41, 0}}},
+		{bottle, []vertex{{10.5, 41, 0}, {12, 60, 7}, {radius, 71, 14}, {radius, 86, 0}}},
 		{foil, []vertex{{radius, 86, 0}, {radius, 88, 0}}},
 		{newPrint(label, radius, 0.4), []vertex{{radius, 88, 0}, {radius, 170, 0}}},
 		{foil, []vertex{{radius, 170, 0}, {radius, 172, 0}}},

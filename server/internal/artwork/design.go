@@ -29,8 +29,8 @@ func newDesign(flavor Flavor) *design {
 	digest := sha256.Sum256([]byte(flavor.ID))
 	result := &design{
 		brandName:   flavor.BrandName,
-		primary:     colors[0],
-		secondary:   colors[0].Darken(0.36),
+		primary:     deepenForWhiteInk(colors[0]),
+		secondary:   getDarkerShade(colors[0]),
 		pattern:     patterns[int(digest[0])%len(patterns)],
 		emblemShape: emblemShapes[int(digest[1])%len(emblemShapes)],
 		mirror:      float64(digest[2]%2)*2 - 1,
@@ -58,6 +58,33 @@ func getColors(flavor Flavor) []color {
 		return []color{getContainer(flavor.Category).defaultColor}
 	}
 	return colors
+}
+
+// deepenForWhiteInk darkens a mid-tone until white type is legible on it, because dark type looks
+// dull there. A light color stays as it is.
+func deepenForWhiteInk(background color) color {
+	if canvas.Contrast(background, canvas.White) < 2.2 {
+		return background
+	}
+	return darkenToContrast(background, canvas.White, minInkContrast+0.2)
+}
+
+func darkenToContrast(base, lightColor color, contrast float64) color {
+	result := base
+	for amount := 0.03; amount < 1 && canvas.Contrast(result, lightColor) < contrast; amount += 0.03 {
+		result = base.Darken(amount)
+	}
+	return result
+}
+
+// getDarkerShade keeps a bright color bright, and deepens its hue instead.
+func getDarkerShade(base color) color {
+	return base.Darken(0.5).WithPeak(base.Peak() * canvas.Lerp(0.62, 0.9, canvas.Smoothstep(0.6, 1, base.Peak())))
+}
+
+// getCapColor brightens a dark color, which would vanish on a dark tile.
+func getCapColor(base color) color {
+	return base.WithPeak(max(base.Peak(), 0.62))
 }
 
 // mixVividly interpolates two colors and restores the chroma that opposite hues cancel, so that

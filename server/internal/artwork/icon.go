@@ -86,10 +86,10 @@ func loadIcon(filePath string) ([]*image.RGBA, error) {
 	if err != nil {
 		return nil, err
 	}
-	var copies []*image.RGBA
-	for size := source.Bounds().Dx(); size >= 5; size /= 2 {
-		resized := canvas.ResizeToFit(source, size)
-		copies, source = append(copies, resized), resized
+	copies := []*image.RGBA{canvas.ConvertToRGBA(source)}
+	for smallest := copies[0]; smallest.Rect.Dx() > 1; {
+		smallest = canvas.Halve(smallest)
+		copies = append(copies, smallest)
 	}
 	return copies, nil
 }

@@ -15,6 +15,8 @@ type labelLayout struct {
 	brandY, brandHeight   float64
 	emblemY, emblemRadius float64
 	isItalic              bool
+	// getHeaderColor, if set, gives the brand name a band of its own color.
+	getHeaderColor func(primary color) color
 }
 
 // emblemShape returns the emblem's relative radius at an angle.
@@ -27,11 +29,15 @@ var emblemShapes = []emblemShape{
 	func(angle float64) float64 { return 1 + 0.04*math.Cos(8*angle) },
 }
 
+// minDetailScale, in pixels per unit, is where patterns and type become more than noise.
+const minDetailScale = 0.24
+
 // drawLabel returns the flat print for a container that is drawn at scale.
 func drawLabel(design *design, layout labelLayout, scale float64) *canvas.Canvas {
 	halfWidth := layout.radius * labelHalfWidth
+	viewport := canvas.Box{X: -halfWidth, Y: layout.top, Width: 2 * halfWidth, Height: layout.bottom - layout.top}
 	// Oversampling offsets the blur of wrapping the label around the container.
-	label := canvas.New(canvas.Box{X: -halfWidth, Y: layout.top, Width: 2 * halfWidth, Height: layout.bottom - layout.top}, scale*1.5)
+	label := canvas.New(viewport, max(scale*1.3, 0.05))
 
 	rowY, rowColor := math.NaN(), color{}
 	label.FillAll(func(p point) color {
@@ -41,16 +47,34 @@ func drawLabel(design *design, layout labelLayout, scale float64) *canvas.Canvas
 		}
 		return rowColor
 	})
-	drawPattern(label, design, layout)
+	hasDetail := scale >= minDetailScale
+	if hasDetail {
+		drawPattern(label, design, layout)
+	}
+	if layout.getHeaderColor != nil {
+		drawHeader(label, design, layout)
+	}
 	drawEmblem(label, design, layout)
-	drawBrandName(label, design, layout)
+	if hasDetail {
+		drawBrandName(label, design, layout)
+	}
 	return label
+}
+
+// drawHeader draws a band from the top of the label to the emblem, with a stripe under it.
+func drawHeader(label *canvas.Canvas, design *design, layout labelLayout) {
+	bottom := layout.emblemY - layout.emblemRadius*0.72
+	fillDownTo := func(y float64, fill color) {
+		label.Fill(canvas.Box{X: -viewSize / 2, Width: viewSize, Height: y}.Outline(0), canvas.Solid(fill))
+	}
+	fillDownTo(bottom+2, design.secondary)
+	fillDownTo(bottom, getBrandBackground(design, layout))
 }
 
 func drawEmblem(label *canvas.Canvas, design *design, layout labelLayout) {
 	center, radius := point{Y: layout.emblemY}, layout.emblemRadius
 	getOutline := func(center point, radius float64) canvas.Path {
-		return canvas.Polar(center, 112, func(angle float64) float64 { return radius * design.emblemShape(angle) })
+		return canvas.Polar(center, 28*int(1+2*label.Scale), func(angle float64) float64 { return radius * design.emblemShape(angle) })
 	}
 	label.Fill(getOutline(point{Y: center.Y + 1.6}, radius+0.3), canvas.Solid(design.secondary.Darken(0.6).WithAlpha(0.35)))
 	label.Fill(getOutline(center, radius), canvas.Solid(canvas.White))

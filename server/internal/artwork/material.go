@@ -32,9 +32,9 @@ func getBand(value, center, halfWidth, softness float64) float64 {
 
 // applyLight shades base. Gloss, from 0 to 1, is the strength of the reflections.
 func applyLight(base color, s surface, gloss float64) color {
-	shadow := 0.4*canvas.Smoothstep(-0.05, 1, s.normalX) + 0.24*canvas.Smoothstep(-0.68, -1.02, s.normalX) + 0.4*max(0, -s.normalUp)
-	sheen := 0.15*getBand(s.normalX, -0.48, 0.5, 0.5) + 0.2*max(0, s.normalUp)
-	reflection := 0.5*getBand(s.normalX, -0.66, 0.075, 0.04) + 0.2*getBand(s.normalX, -0.8, 0.025, 0.02) + 0.26*getBand(s.normalX, 0.91, 0.06, 0.05)
+	shadow := 0.36*canvas.Smoothstep(0.05, 1, s.normalX) + 0.26*canvas.Smoothstep(-0.7, -1.02, s.normalX) + 0.4*max(0, -s.normalUp)
+	sheen := 0.12*getBand(s.normalX, -0.52, 0.45, 0.45) + 0.2*max(0, s.normalUp)
+	reflection := 0.56*getBand(s.normalX, -0.8, 0.06, 0.035) + 0.28*getBand(s.normalX, 0.92, 0.055, 0.045)
 	return base.Darken(min(shadow, 0.7)).Lighten(sheen*(0.5+gloss/2) + reflection*gloss)
 }
 
@@ -46,14 +46,13 @@ func (m material) withShadowAbove(length float64) material {
 }
 
 // labelHalfWidth is how far a label reaches to each side, in multiples of its container's radius.
-const labelHalfWidth = 1.25
+const labelHalfWidth = 1.15
 
 // newPrint wraps label around a container of the given radius.
 func newPrint(label *canvas.Canvas, radius, gloss float64) material {
 	return func(s surface) color {
-		// A truncated series of the arcsine: it foreshortens the edges less, which keeps type legible.
-		square := s.sine * s.sine
-		angle := s.sine * (1 + square*(1.0/6+square*3/40))
+		// Less foreshortening than the exact arcsine keeps type legible and the emblem round.
+		angle := s.sine * (0.95 + 0.2*s.sine*s.sine)
 		return applyLight(label.ColorAt(point{X: angle * radius, Y: s.y}), s, gloss)
 	}
 }
@@ -79,17 +78,19 @@ func newMetal(base color) material {
 	}
 }
 
-// newClearBottle is filled with liquid below levelY. Liquid glows where the light leaves it, on the
-// right, and darkens at the edges.
+// newClearBottle is filled with liquid below levelY. Liquid glows where the light leaves it, right
+// of the center, and darkens at the edges.
 func newClearBottle(liquid color, levelY float64) material {
 	emptyGlass := liquid.Mix(canvas.RGB(0xDCE8F2), 0.7)
+	glowingLiquid := liquid.WithPeak(canvas.Lerp(liquid.Peak(), 1, 0.5)).Lighten(0.12)
 	return func(s surface) color {
-		edge := canvas.Smoothstep(0.5, 1, math.Abs(s.sine))
-		reflection := 0.72*getBand(s.normalX, -0.6, 0.11, 0.05) + 0.36*getBand(s.normalX, 0.84, 0.06, 0.05)
+		edge := canvas.Smoothstep(0.45, 1, math.Abs(s.sine))
+		reflection := 0.7*getBand(s.normalX, -0.72, 0.1, 0.05) + 0.4*getBand(s.normalX, 0.86, 0.06, 0.05)
 		if s.y < levelY {
 			return emptyGlass.Darken(0.3 * edge).Lighten(reflection).WithAlpha(min(1, 0.45+0.45*edge+reflection))
 		}
-		glow := 0.2*getBand(s.sine, 0.15, 0.7, 0.7) + 0.16*max(0, s.normalUp) + 0.4*canvas.Smoothstep(levelY+2, levelY, s.y)
-		return liquid.Darken(0.36*edge + 0.3*max(0, -s.normalUp)).Lighten(min(0.9, glow+reflection))
+		sheen := 0.1*max(0, s.normalUp) + 0.4*canvas.Smoothstep(levelY+2, levelY, s.y)
+		base := liquid.Mix(glowingLiquid, getBand(s.sine, 0.1, 0.85, 0.8))
+		return base.Darken(0.32*edge + 0.3*max(0, -s.normalUp)).Lighten(min(0.9, sheen+reflection))
 	}
 }

@@ -1,8 +1,6 @@
 package artwork
 
 import (
-	"math"
-
 	"sipdex/server/internal/canvas"
 )
 
@@ -11,18 +9,10 @@ const floorY = 183
 
 var shadowColor = canvas.RGB(0x0B1017)
 
-// drawSoftEllipse fades from fill at center to transparent at the radii.
-func drawSoftEllipse(target *canvas.Canvas, center point, radiusX, radiusY float64, fill color) {
-	target.Fill(canvas.Ellipse(center, radiusX, radiusY), func(p point) color {
-		x, y := (p.X-center.X)/radiusX, (p.Y-center.Y)/radiusY
-		return fill.WithAlpha(fill.A * canvas.Smoothstep(1, 0.35, math.Sqrt(x*x+y*y)))
-	})
-}
-
 // drawFloorShadow draws a wide soft shadow and a narrow contact shadow under a base of radius.
 func drawFloorShadow(target *canvas.Canvas, center point, radius float64) {
-	drawSoftEllipse(target, point{X: center.X + radius*0.16, Y: center.Y + 1}, radius*1.6, radius*tilt+8, shadowColor.WithAlpha(0.22))
-	drawSoftEllipse(target, point{X: center.X, Y: center.Y + 2}, radius*1.12, radius*tilt+3, shadowColor.WithAlpha(0.5))
+	target.FillGlow(point{X: center.X + radius*0.16, Y: center.Y + 1}, min(radius*1.75, 86), radius*tilt+7, shadowColor.WithAlpha(0.3))
+	target.FillGlow(point{X: center.X, Y: center.Y + 1}, radius*1.18, radius*tilt+4, shadowColor.WithAlpha(0.75))
 }
 
 // drawGarnishes stands the second icon, or the only one, right of the container, and the third left.
@@ -38,6 +28,24 @@ func drawGarnishes(target *canvas.Canvas, design *design, containerRadius float6
 
 func drawGarnish(target *canvas.Canvas, iconName string, centerX, size float64) {
 	const baseY = floorY + 8
-	drawSoftEllipse(target, point{X: centerX + 2, Y: baseY - 0.5}, size*0.48, 5, shadowColor.WithAlpha(0.3))
+	target.FillGlow(point{X: centerX + 2, Y: baseY - 0.5}, size*0.5, 5, shadowColor.WithAlpha(0.36))
 	DrawIcon(target, iconName, canvas.Square(point{X: centerX, Y: baseY - size*0.43}, size))
+}
+
+// drawCondensation scatters water drops over the parts of a can that have no type or emblem.
+func drawCondensation(target *canvas.Canvas, design *design) {
+	drops := []struct{ x, y, radius float64 }{
+		{22, 40, 1.9}, {27, 44, 1}, {-14, 42, 1.2}, {30, 80, 2.4}, {24, 86, 1.1}, {-24, 84, 1.6}, {34, 100, 1.2},
+		{-30, 146, 2.2}, {-22, 156, 1.2}, {-12, 168, 1.8}, {20, 158, 1.4}, {8, 82, 1},
+	}
+	shadow := canvas.Solid(design.primary.Darken(0.6).WithAlpha(0.3))
+	for _, drop := range drops {
+		center := point{X: drop.x * design.mirror, Y: drop.y}
+		getOffsetPoint := func(x, y float64) point { return point{X: center.X + x*drop.radius, Y: center.Y + y*drop.radius} }
+		target.Fill(canvas.Ellipse(getOffsetPoint(0.15, 0.35), drop.radius, drop.radius*1.25), shadow)
+		target.Fill(canvas.Ellipse(center, drop.radius, drop.radius*1.25), func(p point) color {
+			return canvas.White.WithAlpha(0.08 + 0.42*canvas.Smoothstep(-0.4, 1.2, (p.Y-center.Y)/drop.radius))
+		})
+		target.Fill(canvas.Circle(getOffsetPoint(-0.35, -0.5), drop.radius*0.3), canvas.Solid(canvas.White.WithAlpha(0.9)))
+	}
 }

@@ -9,13 +9,18 @@ import (
 	"golang.org/x/image/draw"
 )
 
-// ResizeToFit returns source resampled so that its longer side has size pixels.
-func ResizeToFit(source image.Image, size int) *image.RGBA {
-	sourceSize := source.Bounds().Size()
-	longerSide := max(sourceSize.X, sourceSize.Y)
-	width, height := max(1, sourceSize.X*size/longerSide), max(1, sourceSize.Y*size/longerSide)
-	result := image.NewRGBA(image.Rect(0, 0, width, height))
-	draw.CatmullRom.Scale(result, result.Rect, source, source.Bounds(), draw.Src, nil)
+// ConvertToRGBA returns a copy of source with premultiplied alpha.
+func ConvertToRGBA(source image.Image) *image.RGBA {
+	result := image.NewRGBA(source.Bounds())
+	draw.Draw(result, result.Rect, source, result.Rect.Min, draw.Src)
+	return result
+}
+
+// Halve returns source at half its width and height. It averages 2 × 2 pixels, which is much faster
+// than a resampling filter.
+func Halve(source *image.RGBA) *image.RGBA {
+	result := image.NewRGBA(image.Rect(0, 0, (source.Rect.Dx()+1)/2, (source.Rect.Dy()+1)/2))
+	draw.ApproxBiLinear.Scale(result, result.Rect, source, source.Rect, draw.Src, nil)
 	return result
 }
 

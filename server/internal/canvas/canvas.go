@@ -54,6 +54,21 @@ func (c *Canvas) Fill(path Path, paint Paint) {
 	}
 }
 
+// Clear sets every pixel to an opaque color.
+func (c *Canvas) Clear(color Color) {
+	c.BlendPixel(0, 0, color)
+	draw.Draw(c.Image, c.Image.Rect, image.NewUniform(c.Image.At(0, 0)), image.Point{}, draw.Src)
+}
+
+// FillGlow fades from color at center to transparent at the radii.
+func (c *Canvas) FillGlow(center Point, radiusX, radiusY float64, color Color) {
+	c.Fill(Ellipse(center, radiusX, radiusY), func(point Point) Color {
+		x, y := (point.X-center.X)/radiusX, (point.Y-center.Y)/radiusY
+		falloff := 1 - x*x - y*y
+		return color.WithAlpha(color.A * falloff * falloff)
+	})
+}
+
 // FillAll paints the whole canvas.
 func (c *Canvas) FillAll(paint Paint) {
 	for y := range c.Image.Rect.Dy() {
@@ -86,11 +101,12 @@ func (c *Canvas) toPoint(x, y int) Point {
 }
 
 func (c *Canvas) getPixelBounds(path Path) image.Rectangle {
-	var bounds image.Rectangle
+	bounds := image.Rectangle{Min: c.Image.Rect.Max}
 	for _, polygon := range path {
 		for _, point := range polygon {
-			x, y := int(math.Floor((point.X-c.origin.X)*c.Scale)), int(math.Floor((point.Y-c.origin.Y)*c.Scale))
-			bounds = bounds.Union(image.Rect(x, y, x+1, y+1))
+			x, y := int((point.X-c.origin.X)*c.Scale), int((point.Y-c.origin.Y)*c.Scale)
+			bounds.Min = image.Pt(min(bounds.Min.X, x), min(bounds.Min.Y, y))
+			bounds.Max = image.Pt(max(bounds.Max.X, x+1), max(bounds.Max.Y, y+1))
 		}
 	}
 	return bounds.Intersect(c.Image.Rect)

@@ -37,17 +37,29 @@ func (c Color) Mix(other Color, ratio float64) Color {
 	return Color{Lerp(c.R, other.R, ratio), Lerp(c.G, other.G, ratio), Lerp(c.B, other.B, ratio), Lerp(c.A, other.A, ratio)}
 }
 
-// Darken moves the color toward black by amount, from 0 to 1. It also raises the saturation,
-// because plain multiplication turns yellow into olive.
+// Darken moves the color toward black by amount, from 0 to 1. It also raises the saturation and
+// shifts yellow toward amber or green, because plain multiplication turns yellow into olive.
 func (c Color) Darken(amount float64) Color {
-	peak := max(c.R, c.G, c.B, 0.01)
+	inversePeak := 1 / c.Peak()
 	brightness, saturation := 1-amount*0.85, min(1, amount*1.6)
+	hueShift := 0.6 * amount * Smoothstep(0, 1, min(c.R, c.G)-c.B)
 	return Color{
-		c.R * brightness * Lerp(1, c.R/peak, saturation),
-		c.G * brightness * Lerp(1, c.G/peak, saturation),
-		c.B * brightness * Lerp(1, c.B/peak, saturation),
+		c.R * brightness * Lerp(1, c.R*inversePeak, saturation) * (1 - hueShift*Smoothstep(0, 0.12, c.G-c.R)),
+		c.G * brightness * Lerp(1, c.G*inversePeak, saturation) * (1 - hueShift*Smoothstep(0, 0.12, c.R-c.G)),
+		c.B * brightness * Lerp(1, c.B*inversePeak, saturation),
 		c.A,
 	}
+}
+
+// Peak returns the brightest channel. It is never 0, so that it can be a divisor.
+func (c Color) Peak() float64 {
+	return max(c.R, c.G, c.B, 0.01)
+}
+
+// WithPeak returns the color with the same hue and saturation whose brightest channel is peak.
+func (c Color) WithPeak(peak float64) Color {
+	currentPeak := c.Peak()
+	return Color{c.R / currentPeak * peak, c.G / currentPeak * peak, c.B / currentPeak * peak, c.A}
 }
 
 // Lighten moves the color toward white by amount, from 0 to 1.

@@ -13,6 +13,7 @@ import (
 	"io"
 
 	"github.com/gen2brain/webp"
+	"golang.org/x/image/draw"
 
 	"sipdex/server/internal/canvas"
 )
@@ -42,7 +43,7 @@ type Photo struct {
 	// Hash is 16 hexadecimal digits that identify the content of WebP.
 	Hash string
 	WebP []byte
-	// Thumbnail is a PNG file, which link previews decode much faster than WebP.
+	// Thumbnail is an uncompressed PNG file, because a link preview decodes hundreds of them.
 	Thumbnail []byte
 }
 
@@ -67,7 +68,8 @@ func Convert(reader io.Reader) (Photo, error) {
 		return Photo{}, err
 	}
 	var thumbnail bytes.Buffer
-	if err := png.Encode(&thumbnail, shrinkToFit(resized, ThumbnailSize)); err != nil {
+	thumbnailEncoder := png.Encoder{CompressionLevel: png.NoCompression}
+	if err := thumbnailEncoder.Encode(&thumbnail, shrinkToFit(resized, ThumbnailSize)); err != nil {
 		return Photo{}, fmt.Errorf("encode thumbnail: %w", err)
 	}
 	digest := sha256.Sum256(encoded)
@@ -107,6 +109,10 @@ func decodePixels(content []byte, format string) (image.Image, error) {
 	if err != nil {
 		return nil, err
 	}
+	// The decoder reports a truncated file as having no frames.
+	if len(frames.Image) == 0 {
+		return nil, io.ErrUnexpectedEOF
+	}
 	return frames.Image[0], nil
 }
 
@@ -119,5 +125,9 @@ func isAnimatedWebP(content []byte) bool {
 
 func shrinkToFit(source image.Image, maxSize int) *image.RGBA {
 	size := source.Bounds().Size()
-	return canvas.ResizeToFit(source, min(maxSize, max(size.X, size.Y)))
+	longerSide := max(size.X, size.Y)
+	targetSide := min(maxSize, longerSide)
+	result := image.NewRGBA(image.Rect(0, 0, max(1, size.X*targetSide/longerSide), max(1, size.Y*targetSide/longerSide)))
+	draw.CatmullRom.Scale(result, result.Rect, source, source.Bounds(), draw.Src, nil)
+	return result
 }

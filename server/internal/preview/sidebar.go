@@ -13,24 +13,20 @@ import (
 // genericTitle replaces a name that the fonts cannot draw. All five languages use this term.
 const genericTitle = "Tier list"
 
-var titleBox = canvas.Box{X: 40, Y: 112, Width: 372, Height: 190}
+var titleBox = canvas.Box{X: 40, Y: 112, Width: 372, Height: 214}
 
 // featuredBoxes are for the first, second and third flavor.
 var featuredBoxes = []canvas.Box{
-	{X: 72, Y: 318, Width: 290, Height: 290},
-	{X: -4, Y: 372, Width: 210, Height: 210},
-	{X: 222, Y: 372, Width: 210, Height: 210},
+	{X: 81, Y: 336, Width: 270, Height: 270},
+	{X: -2, Y: 388, Width: 196, Height: 196},
+	{X: 236, Y: 388, Width: 196, Height: 196},
 }
 
 // drawSidebar draws the background, the logo, the title and the highest-ranked flavors.
 func drawSidebar(target *canvas.Canvas, list TierList) error {
 	featured := getFeaturedFlavors(list)
-	glowColor := artwork.GetPrimaryColor(featured[0])
-	target.FillAll(func(point canvas.Point) canvas.Color {
-		x, y := (point.X-215)/430, (point.Y-520)/430
-		falloff := max(0, 1-x*x-y*y)
-		return backgroundColor.Mix(glowColor, 0.42*falloff*falloff*falloff)
-	})
+	target.Clear(backgroundColor)
+	target.FillGlow(canvas.Point{X: 216, Y: 510}, 300, 320, artwork.GetPrimaryColor(featured[0]).WithAlpha(0.4))
 
 	if err := drawPNG(target, tierstyle.Logo, canvas.Box{X: titleBox.X, Y: 36, Width: 52, Height: 52}, 15); err != nil {
 		return fmt.Errorf("draw logo: %w", err)

@@ -74,8 +74,13 @@ func drawPNG(target *canvas.Canvas, content []byte, box canvas.Box, cornerRadius
 	if err != nil {
 		return err
 	}
-	picture := canvas.ResizeToFit(source, int(box.Width))
-	width, height := float64(picture.Rect.Dx()), float64(picture.Rect.Dy())
+	picture := canvas.ConvertToRGBA(source)
+	size := picture.Rect.Size()
+	scale := box.Width / float64(max(size.X, size.Y))
+	width, height := math.Ceil(float64(size.X)*scale), math.Ceil(float64(size.Y)*scale)
+	for float64(picture.Rect.Dx()) > 2*width {
+		picture = canvas.Halve(picture)
+	}
 	center := box.Center()
 	pictureBox := canvas.Box{X: math.Round(center.X - width/2), Y: math.Round(center.Y - height/2), Width: width, Height: height}
 	target.Fill(pictureBox.Outline(min(cornerRadius, width/2, height/2)), canvas.Bitmap(picture, pictureBox))

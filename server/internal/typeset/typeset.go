@@ -27,13 +27,19 @@ var fontNames = []string{"Inter-ExtraBold", "NotoSansHebrew-ExtraBold", "IBMPlex
 // shapingSize is large enough that the shaper's fixed-point rounding is invisible.
 const shapingSize = 256
 
+// A keycap emoji's digit and frame come from different fonts, so the frame would be an empty box.
+var keycapRemover = strings.NewReplacer("\uFE0F\u20E3", "", "\u20E3", "")
+
+// maxSpaceAdvance narrows the emoji font's space, which is as wide as an emoji.
+const maxSpaceAdvance = fixed.Int26_6(shapingSize / 4 * 64)
+
 // Unlimited is a maxWidth at which no text wraps.
 const Unlimited = 10_000
 
 // Layout wraps text into at most maxLineCount lines of maxWidth em, and ends it with an ellipsis
 // if it is longer. It returns no lines if text is blank or has a character that no font covers.
 func Layout(text string, maxWidth float64, maxLineCount int) []Line {
-	runes := []rune(strings.Join(strings.Fields(text), " "))
+	runes := []rune(strings.Join(strings.Fields(keycapRemover.Replace(text)), " "))
 	if len(runes) == 0 {
 		return nil
 	}
@@ -104,7 +110,14 @@ func (t *typesetter) shapeRuns(runes []rune, direction di.Direction) []shaping.O
 	input := shaping.Input{Text: runes, RunEnd: len(runes), Direction: direction, Size: fixed.I(shapingSize)}
 	var runs []shaping.Output
 	for _, segment := range t.segmenter.Split(input, t) {
-		runs = append(runs, t.shaper.Shape(segment))
+		run := t.shaper.Shape(segment)
+		for index := range run.Glyphs {
+			if glyph := &run.Glyphs[index]; runes[glyph.TextIndex()] == ' ' {
+				glyph.Advance = min(glyph.Advance, maxSpaceAdvance)
+			}
+		}
+		run.RecomputeAdvance()
+		runs = append(runs, run)
 	}
 	return runs
 }

@@ -7,7 +7,7 @@
   --on-primary: #ffffff;
   --primary-container: #d5e6fa;
   --on-primary-container: #0b2a4a;
-  --caption-background: #ffffffb3;
+  --caption-background: #ffffff80;
   --tint-opacity: 0.18;
   --tile-width: 4.25rem;
   --gap: 5px;
@@ -23,7 +23,7 @@
     --on-primary: #001529;
     --primary-container: #1e3550;
     --on-primary-container: #d6e4ff;
-    --caption-background: #0b101799;
+    --caption-background: #0b101766;
     --tint-opacity: 0.24;
   }
 }
@@ -44,9 +44,9 @@ body {
   padding: 12px 16px 24px;
   background: var(--background);
   color: var(--text);
-  font:
-    0.9375rem/1.4 system-ui,
-    sans-serif;
+  font-family: -apple-system, Roboto, 'Segoe UI', Arial, sans-serif;
+  font-size: 0.9375rem;
+  line-height: 1.4;
   overflow-wrap: anywhere;
 }
 
@@ -169,6 +169,7 @@ h1 + p {
   grid-template: auto 1fr / 100%;
   overflow: hidden;
   border-radius: 10px;
+  background: var(--background);
 }
 
 .tier li svg {
@@ -191,7 +192,7 @@ h1 + p {
 .caption {
   display: grid;
   align-content: center;
-  padding: 4px 3px;
+  padding: 4px 2px;
   background: var(--caption-background);
   font-size: 0.6875rem;
   line-height: 1.2;
@@ -201,6 +202,8 @@ h1 + p {
 .caption > * {
   display: -webkit-box;
   overflow: hidden;
+  overflow-wrap: normal;
+  text-overflow: ellipsis;
   -webkit-box-orient: vertical;
   -webkit-line-clamp: 3;
 }
@@ -249,10 +252,7 @@ footer h2 {
 }
 
 .hint {
-  padding: 12px 16px;
-  border-radius: 12px;
-  background: var(--primary-container);
-  color: var(--on-primary-container);
+  color: var(--text);
   font-weight: 700;
 }
 
