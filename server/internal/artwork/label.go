@@ -30,7 +30,7 @@ var emblemShapes = []emblemShape{
 }
 
 // minDetailScale, in pixels per unit, is where patterns and type become more than noise.
-const minDetailScale = 0.24
+const minDetailScale = 0.3
 
 // drawLabel returns the flat print for a container that is drawn at scale.
 func drawLabel(design *design, layout labelLayout, scale float64) *canvas.Canvas {

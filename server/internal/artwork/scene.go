@@ -34,6 +34,9 @@ func drawGarnish(target *canvas.Canvas, iconName string, centerX, size float64) 
 
 // drawCondensation scatters water drops over the parts of a can that have no type or emblem.
 func drawCondensation(target *canvas.Canvas, design *design) {
+	if target.Scale < minDetailScale {
+		return
+	}
 	drops := []struct{ x, y, radius float64 }{
 		{22, 40, 1.9}, {27, 44, 1}, {-14, 42, 1.2}, {30, 80, 2.4}, {24, 86, 1.1}, {-24, 84, 1.6}, {34, 100, 1.2},
 		{-30, 146, 2.2}, {-22, 156, 1.2}, {-12, 168, 1.8}, {20, 158, 1.4}, {8, 82, 1},

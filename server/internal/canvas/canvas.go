@@ -49,7 +49,10 @@ func (c *Canvas) Fill(path Path, paint Paint) {
 			}
 			pixelX, pixelY := bounds.Min.X+x, bounds.Min.Y+y
 			color := paint(c.toPoint(pixelX, pixelY))
-			c.BlendPixel(pixelX, pixelY, color.WithAlpha(color.A*float64(coverage)/255))
+			if coverage < 255 {
+				color.A *= float64(coverage) / 255
+			}
+			c.BlendPixel(pixelX, pixelY, color)
 		}
 	}
 }
@@ -84,6 +87,10 @@ func (c *Canvas) BlendPixel(x, y int, color Color) {
 		return
 	}
 	pixel := c.Image.Pix[y*c.Image.Stride+x*4:][:4]
+	if color.A == 1 {
+		pixel[0], pixel[1], pixel[2], pixel[3] = uint8(color.R*255+0.5), uint8(color.G*255+0.5), uint8(color.B*255+0.5), 255
+		return
+	}
 	weight, remainder := color.A*255, 1-color.A
 	pixel[0] = uint8(color.R*weight + float64(pixel[0])*remainder + 0.5)
 	pixel[1] = uint8(color.G*weight + float64(pixel[1])*remainder + 0.5)

@@ -42,14 +42,14 @@ type Entry struct {
 	Color string
 }
 
-//go:embed templates/*.html
+//go:embed templates/*.gohtml
 var templateFiles embed.FS
 
 //go:embed templates/style.css
 var styleSheet template.CSS
 
 var (
-	templates = template.Must(template.ParseFS(templateFiles, "templates/*.html"))
+	templates = template.Must(template.ParseFS(templateFiles, "templates/*.gohtml"))
 	styleHash = sha256.Sum256([]byte(styleSheet))
 	logoData  = base64.StdEncoding.EncodeToString(tierstyle.Logo)
 )
@@ -96,21 +96,21 @@ func WriteTierList(writer http.ResponseWriter, request *http.Request, list TierL
 		data.Rows = append(data.Rows, row)
 	}
 	data.Description = text.formatFlavorCount(entryCount)
-	return writePage(writer, http.StatusOK, "tier_list.html", data)
+	return writePage(writer, http.StatusOK, "tier_list.gohtml", data)
 }
 
 // WriteNotFound answers with status 404 and the page for an unknown or removed link.
 func WriteNotFound(writer http.ResponseWriter, request *http.Request, links StoreLinks) error {
 	text := selectTranslation(request)
 	data := pageData{Text: text, Title: text.NotFoundTitle, Description: text.NotFoundDescription, Links: links}
-	return writePage(writer, http.StatusNotFound, "error.html", data)
+	return writePage(writer, http.StatusNotFound, "error.gohtml", data)
 }
 
 // WriteUnavailable answers with status 503 and the page for a list that could not be loaded.
 func WriteUnavailable(writer http.ResponseWriter, request *http.Request, links StoreLinks) error {
 	text := selectTranslation(request)
 	data := pageData{Text: text, Title: text.UnavailableTitle, Description: text.UnavailableDescription, Links: links}
-	return writePage(writer, http.StatusServiceUnavailable, "error.html", data)
+	return writePage(writer, http.StatusServiceUnavailable, "error.gohtml", data)
 }
 
 func createTile(entry Entry) tileData {
