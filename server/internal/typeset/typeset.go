@@ -10,6 +10,7 @@ import (
 	"slices"
 	"strings"
 	"sync"
+	"unicode"
 
 	"github.com/go-text/typesetting/di"
 	"github.com/go-text/typesetting/font"
@@ -27,9 +28,6 @@ var fontNames = []string{"Inter-ExtraBold", "NotoSansHebrew-ExtraBold", "IBMPlex
 // shapingSize is large enough that the shaper's fixed-point rounding is invisible.
 const shapingSize = 256
 
-// A keycap emoji's digit and frame come from different fonts, so the frame would be an empty box.
-var keycapRemover = strings.NewReplacer("\uFE0F\u20E3", "", "\u20E3", "")
-
 // maxSpaceAdvance narrows the emoji font's space, which is as wide as an emoji.
 const maxSpaceAdvance = fixed.Int26_6(shapingSize / 4 * 64)
 
@@ -39,7 +37,7 @@ const Unlimited = 10_000
 // Layout wraps text into at most maxLineCount lines of maxWidth em, and ends it with an ellipsis
 // if it is longer. It returns no lines if text is blank or has a character that no font covers.
 func Layout(text string, maxWidth float64, maxLineCount int) []Line {
-	runes := []rune(strings.Join(strings.Fields(keycapRemover.Replace(text)), " "))
+	runes := []rune(normalizeText(text))
 	if len(runes) == 0 {
 		return nil
 	}
@@ -139,4 +137,14 @@ func getBaseDirection(runes []rune) di.Direction {
 		}
 	}
 	return di.DirectionLTR
+}
+
+// A keycap emoji's digit and frame come from different fonts, so the frame would be an empty box.
+var keycapRemover = strings.NewReplacer("\uFE0F\u20E3", "", "\u20E3", "")
+
+// normalizeText separates words by single spaces. Control characters count as spaces, because some
+// of them end a paragraph, and the shaper accepts only one.
+func normalizeText(text string) string {
+	isSeparator := func(character rune) bool { return unicode.IsSpace(character) || unicode.IsControl(character) }
+	return strings.Join(strings.FieldsFunc(keycapRemover.Replace(text), isSeparator), " ")
 }

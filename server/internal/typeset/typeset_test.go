@@ -1,6 +1,7 @@
 package typeset_test
 
 import (
+	"math/rand/v2"
 	"strings"
 	"sync"
 	"testing"
@@ -25,7 +26,7 @@ func TestLayoutDrawsTheEmbeddedScripts(t *testing.T) {
 }
 
 func TestLayoutReturnsNoLinesInsteadOfMissingGlyphs(t *testing.T) {
-	for _, text := range []string{"抹茶", "Matcha 抹", "स्वाद", "a\x01b", "", " \n"} {
+	for _, text := range []string{"抹茶", "Matcha 抹", "स्वाद", "", " \n"} {
 		assert.Empty(t, typeset.Layout(text, typeset.Unlimited, 1), "text %q", text)
 	}
 }
@@ -56,6 +57,23 @@ func TestLongTextIsCutToTheLimits(t *testing.T) {
 
 	assert.Len(t, actual, 3)
 	assert.LessOrEqual(t, typeset.GetMaxWidth(actual), 8.0)
+}
+
+func TestControlCharacterIsDrawnAsASpace(t *testing.T) {
+	assert.Equal(t, layoutLine(t, "a b"), layoutLine(t, "a\x1cb"))
+}
+
+func TestAnyMixOfScriptsAndInvisibleCharactersIsLaidOut(t *testing.T) {
+	characters := []rune("aW .1(🔥❤👍🏽🇩🇪שלمش\x1c\u00ad\u0301\u200b\u200d\u200f\u2028\u202e\u2066\u2069\u20e3\ufe0f")
+	random := rand.New(rand.NewPCG(1, 2))
+	for range 1000 {
+		text := make([]rune, 1+random.IntN(30))
+		for index := range text {
+			text[index] = characters[random.IntN(len(characters))]
+		}
+
+		require.NotPanics(t, func() { typeset.Layout(string(text), 5, 2) }, "text %+q", string(text))
+	}
 }
 
 func TestConcurrentLayoutsAgree(t *testing.T) {
