@@ -174,6 +174,7 @@ paths:
       responses:
         '200': { description: The page., content: { text/html: {} } }
         '404': { description: The page for an unknown or removed link., content: { text/html: {} } }
+        '503': { description: The page for a database outage., content: { text/html: {} } }
         default: { $ref: '#/components/responses/Error' }
   /t/{slug}/preview.jpg:
     get:
@@ -196,7 +197,8 @@ paths:
           description: The rest of the `MediaUrl`, slashes included.
           schema: { type: string }
       responses:
-        '200': { description: The image., content: { image/*: {} } }
+        '200': { description: The image., content: { image/webp: {} } }
+        '302': { description: The URL is outdated; `Location` has the current one. }
         default: { $ref: '#/components/responses/Error' }
   /.well-known/apple-app-site-association:
     get:

@@ -10,7 +10,7 @@ CREATE DOMAIN display_name AS text
     CONSTRAINT use_1_to_80_characters CHECK (btrim(VALUE) <> '' AND length(VALUE) <= 80);
 
 CREATE DOMAIN media_url AS text
-    CONSTRAINT set_it_with_sipdex_import_image CHECK (VALUE ~ '^/media/[a-z]+/[a-z0-9.]+$');
+    CONSTRAINT set_it_with_sipdex_import_image CHECK (VALUE ~ '^/media/photos/[0-9a-f]{16}\.webp$');
 
 CREATE FUNCTION has_text(document jsonb, key text) RETURNS boolean
 LANGUAGE sql IMMUTABLE

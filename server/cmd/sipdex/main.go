@@ -14,6 +14,7 @@ import (
 	"github.com/caarlos0/env/v11"
 
 	"sipdex/server/internal/config"
+	"sipdex/server/internal/images"
 	"sipdex/server/internal/media"
 	"sipdex/server/internal/seed"
 	"sipdex/server/internal/store"
@@ -73,9 +74,12 @@ func run(ctx context.Context, arguments []string, environment map[string]string,
 }
 
 func parseCommand(arguments []string) (command, error) {
-	commands := map[string]command{"migrate": migrate, "seed": seedCatalog, "serve": serve}
+	commands := map[string]command{"migrate": migrate, "seed": seedCatalog, "serve": serve, "worker": runWorker}
 	if len(arguments) == 1 && commands[arguments[0]] != nil {
 		return commands[arguments[0]], nil
+	}
+	if len(arguments) == 4 && arguments[0] == "import-image" {
+		return newImportCommand(arguments[1], arguments[2], arguments[3])
 	}
 	return nil, errUsage
 }
@@ -100,9 +104,13 @@ func seedCatalog(ctx context.Context, app application) error {
 	return nil
 }
 
-func openStorage(settings config.Config) (media.Storage, error) {
-	if settings.S3.Bucket != "" {
-		return media.NewS3Storage(media.S3Config(settings.S3)), nil
+func (app application) newImageService() (*images.Service, error) {
+	if app.config.S3.Bucket != "" {
+		return images.NewService(app.store, media.NewS3Storage(media.S3Config(app.config.S3))), nil
 	}
-	return media.NewDirectoryStorage(settings.MediaDir)
+	storage, err := media.NewDirectoryStorage(app.config.MediaDir)
+	if err != nil {
+		return nil, fmt.Errorf("open MEDIA_DIR: %w", err)
+	}
+	return images.NewService(app.store, storage), nil
 }

@@ -14,7 +14,6 @@ import (
 
 	"sipdex/server/internal/api"
 	"sipdex/server/internal/charts"
-	"sipdex/server/internal/images"
 	"sipdex/server/internal/jobs"
 	"sipdex/server/internal/live"
 )
@@ -36,7 +35,7 @@ func serve(ctx context.Context, app application) error {
 	ctx, cancel := context.WithCancel(ctx)
 	defer cancel()
 
-	storage, err := openStorage(app.config)
+	imageService, err := app.newImageService()
 	if err != nil {
 		return err
 	}
@@ -44,19 +43,19 @@ func serve(ctx context.Context, app application) error {
 		Config:            app.config.API,
 		Logger:            app.logger,
 		Store:             app.store,
-		Images:            images.NewService(app.store, storage),
+		Images:            imageService,
 		Charts:            charts.NewCache(app.store),
 		Hub:               live.NewHub(app.store),
 		OnTierListCreated: func(string) {},
 	}
 	if app.config.RedisURL != "" {
-		redis, err := jobs.ParseRedisURL(app.config.RedisURL)
+		queue, err := jobs.NewQueue(app.config.RedisURL, queueName)
 		if err != nil {
 			return err
 		}
-		queue := jobs.NewPreviewQueue(redis, app.logger)
-		dependencies.OnTierListCreated = queue.Add
-		background.Go(func() { queue.Run(ctx) })
+		producer := jobs.NewPreviewProducer(queue, app.logger)
+		dependencies.OnTierListCreated = producer.Add
+		background.Go(func() { producer.Run(ctx) })
 	}
 
 	// Apps cache charts, so an instance must not serve before it has them.

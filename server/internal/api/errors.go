@@ -35,10 +35,7 @@ var statusByCode = map[domain.Code]int{
 func (h *handlers) writeError(c *gin.Context, err error) {
 	public, isPublic := errors.AsType[*domain.Error](err)
 	if !isPublic {
-		disconnected := errors.Is(c.Request.Context().Err(), context.Canceled)
-		if !disconnected {
-			h.Logger.Error("request failed", "method", c.Request.Method, "route", c.FullPath(), "error", err)
-		}
+		h.logError(c, err)
 		public = &domain.Error{Code: domain.CodeInternal, Message: "internal server error"}
 		if c.Request.Context().Err() != nil || errors.Is(err, domain.ErrUnavailable) {
 			public = &domain.Error{Code: domain.CodeUnavailable, Message: "the service is temporarily unavailable"}
@@ -46,6 +43,13 @@ func (h *handlers) writeError(c *gin.Context, err error) {
 		}
 	}
 	c.AbortWithStatusJSON(statusByCode[public.Code], openapi.Error{Code: string(public.Code), Message: public.Message})
+}
+
+// logError ignores the errors that follow from a client's disconnecting.
+func (h *handlers) logError(c *gin.Context, err error) {
+	if !errors.Is(c.Request.Context().Err(), context.Canceled) {
+		h.Logger.Error("request failed", "method", c.Request.Method, "route", c.FullPath(), "error", err)
+	}
 }
 
 // writeResult answers 204, or with the error if there is one.

@@ -8,6 +8,7 @@ import (
 	"net/http"
 
 	"github.com/gin-contrib/cors"
+	"github.com/gin-contrib/gzip"
 	"github.com/gin-gonic/gin"
 
 	"sipdex/server/internal/charts"
@@ -106,6 +107,8 @@ func (h *handlers) registerRoutes(engine *gin.Engine) error {
 		}})
 
 	readMethods := []string{http.MethodGet, http.MethodHead}
+	engine.Match(readMethods, "/t/:slug", limitRate, gzip.Gzip(gzip.BestSpeed), h.getSharePage)
+	engine.Match(readMethods, "/t/:slug/preview.jpg", limitRate, h.getSharePreview)
 	// One screen or page loads hundreds of images, so they are not rate-limited.
 	engine.Match(readMethods, "/media/*path", h.getMedia)
 	engine.Match(readMethods, "/.well-known/apple-app-site-association", h.getAppleAppSiteAssociation)

@@ -3,6 +3,7 @@ package domain
 import (
 	"crypto/rand"
 	"crypto/sha256"
+	"regexp"
 	"strings"
 	"time"
 	"unicode"
@@ -39,6 +40,11 @@ type TierList struct {
 	CreatedAt     time.Time
 }
 
+var slugPattern = regexp.MustCompile(`^[A-Za-z0-9]{10}$`)
+
+// IsSlug reports whether text has the form of a slug.
+func IsSlug(text string) bool { return slugPattern.MatchString(text) }
+
 // GenerateSlug returns a random slug.
 func GenerateSlug() string {
 	return strings.ToLower(rand.Text()[:SlugLength])
@@ -55,14 +61,36 @@ func HashDeleteToken(token string) []byte {
 	return hash[:]
 }
 
-// IndexCustomFlavors returns the custom flavors by id.
-func (l TierList) IndexCustomFlavors() map[string]CustomFlavor {
+// TierEntry is a flavor in a tier list. Catalog is nil for a custom flavor.
+type TierEntry struct {
+	Name      string
+	BrandName string
+	Catalog   *FlavorDetails
+}
+
+// ResolveEntries returns each tier's entries. catalogFlavors must hold all of ListCatalogFlavorIDs.
+func (l TierList) ResolveEntries(catalogFlavors map[string]FlavorDetails) map[string][]TierEntry {
+	customFlavors := l.indexCustomFlavors()
+	entriesByTier := map[string][]TierEntry{}
+	for _, row := range l.Rows {
+		entriesByTier[row.Tier] = slicesx.Map(row.FlavorIDs, func(flavorID string) TierEntry {
+			if custom, isCustom := customFlavors[flavorID]; isCustom {
+				return TierEntry{Name: custom.Name, BrandName: custom.Brand}
+			}
+			flavor := catalogFlavors[flavorID]
+			return TierEntry{Name: flavor.Name, BrandName: flavor.BrandName, Catalog: &flavor}
+		})
+	}
+	return entriesByTier
+}
+
+func (l TierList) indexCustomFlavors() map[string]CustomFlavor {
 	return slicesx.IndexBy(l.CustomFlavors, func(flavor CustomFlavor) string { return flavor.ID })
 }
 
 // ListCatalogFlavorIDs returns the entries that are not custom flavors.
 func (l TierList) ListCatalogFlavorIDs() []string {
-	customFlavors := l.IndexCustomFlavors()
+	customFlavors := l.indexCustomFlavors()
 	var flavorIDs []string
 	for _, row := range l.Rows {
 		for _, flavorID := range row.FlavorIDs {

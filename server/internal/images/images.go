@@ -6,6 +6,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"math"
 	"regexp"
 
 	"sipdex/server/internal/artwork"
@@ -20,7 +21,7 @@ const urlPrefix = "/media/"
 var (
 	artworkKey = regexp.MustCompile(`^artwork/([a-z0-9-]{1,120})/[0-9a-f]{16}\.webp$`)
 	iconKey    = regexp.MustCompile(`^icons/([a-z0-9-]{1,120})/[0-9a-f]{16}\.webp$`)
-	photoKey   = regexp.MustCompile(`^photos/[0-9a-f]{32}\.webp$`)
+	photoKey   = regexp.MustCompile(`^photos/[0-9a-f]{16}\.webp$`)
 )
 
 var errUnknownMedia = domain.Errorf(domain.CodeNotFound, "no image has this path")
@@ -55,6 +56,13 @@ func BuildFlavorURL(flavor domain.FlavorDetails) string {
 		return *flavor.ImageURL
 	}
 	return buildArtworkURL(describeArtwork(flavor))
+}
+
+// GetTileColor returns the color, as "#RRGGBB", that tints the tile behind the flavor's image.
+func GetTileColor(flavor domain.FlavorDetails) string {
+	color := artwork.GetPrimaryColor(describeArtwork(flavor))
+	toByte := func(channel float64) uint8 { return uint8(math.Round(channel * math.MaxUint8)) }
+	return fmt.Sprintf("#%02X%02X%02X", toByte(color.R), toByte(color.G), toByte(color.B))
 }
 
 // BuildIconURL returns nil for a tag without a known icon.

@@ -19,49 +19,56 @@ const (
 	taskTimeout        = time.Minute
 )
 
-// ParseRedisURL returns asynq's connection options. Its error leaves out the URL, which can hold a password.
-func ParseRedisURL(redisURL string) (asynq.RedisConnOpt, error) {
-	options, err := asynq.ParseRedisURI(redisURL)
-	if err != nil {
-		return nil, errors.New("REDIS_URL must have the form redis[s]://[:password@]host:port[/database]")
-	}
-	return options, nil
+// Queue addresses a named asynq queue.
+type Queue struct {
+	redis asynq.RedisConnOpt
+	name  string
 }
 
-// PreviewQueue passes new tier lists to the worker. It enqueues in the background, because asynq
+// NewQueue sends no request. Its error leaves out redisURL, which can hold a password.
+func NewQueue(redisURL, name string) (Queue, error) {
+	redis, err := asynq.ParseRedisURI(redisURL)
+	if err != nil {
+		return Queue{}, errors.New("REDIS_URL must have the form redis[s]://[:password@]host:port[/database]")
+	}
+	return Queue{redis: redis, name: name}, nil
+}
+
+// PreviewProducer passes new tier lists to the worker. It enqueues in the background, because asynq
 // blocks for seconds on an unresponsive Redis. A preview whose task is lost renders on first request.
-type PreviewQueue struct {
-	redis  asynq.RedisConnOpt
+type PreviewProducer struct {
+	queue  Queue
 	logger *slog.Logger
 	slugs  chan string
 }
 
-// NewPreviewQueue returns a queue that holds slugs until Run sends them.
-func NewPreviewQueue(redis asynq.RedisConnOpt, logger *slog.Logger) *PreviewQueue {
-	return &PreviewQueue{redis: redis, logger: logger, slugs: make(chan string, previewBacklogSize)}
+// NewPreviewProducer returns a producer that holds slugs until Run sends them.
+func NewPreviewProducer(queue Queue, logger *slog.Logger) *PreviewProducer {
+	return &PreviewProducer{queue: queue, logger: logger, slugs: make(chan string, previewBacklogSize)}
 }
 
 // Add never blocks. It drops the slug if the backlog is full.
-func (q *PreviewQueue) Add(slug string) {
+func (p *PreviewProducer) Add(slug string) {
 	select {
-	case q.slugs <- slug:
+	case p.slugs <- slug:
 	default:
-		q.logger.Warn("preview task dropped: backlog is full")
+		p.logger.Warn("preview task dropped: backlog is full")
 	}
 }
 
 // Run enqueues tasks until ctx is canceled.
-func (q *PreviewQueue) Run(ctx context.Context) {
-	client := asynq.NewClient(q.redis)
+func (p *PreviewProducer) Run(ctx context.Context) {
+	client := asynq.NewClient(p.queue.redis)
 	defer client.Close()
 	for {
 		select {
 		case <-ctx.Done():
 			return
-		case slug := <-q.slugs:
-			task := asynq.NewTask(taskRenderPreview, []byte(slug), asynq.MaxRetry(previewMaxRetry), asynq.Timeout(taskTimeout))
+		case slug := <-p.slugs:
+			task := asynq.NewTask(taskRenderPreview, []byte(slug),
+				asynq.Queue(p.queue.name), asynq.MaxRetry(previewMaxRetry), asynq.Timeout(taskTimeout))
 			if _, err := client.EnqueueContext(ctx, task); err != nil {
-				q.logger.Warn("preview task dropped", "error", err)
+				p.logger.Warn("preview task dropped", "error", err)
 			}
 		}
 	}
