@@ -40,8 +40,9 @@ func requestConcurrently(t *testing.T, requestCount int, getKey func(index int) 
 	for index := range requestCount {
 		requests.Go(func() {
 			actual, err := cache.GetOrRender(t.Context(), getKey(index), renderer.render)
-			assert.NoError(t, err)
-			assert.Equal(t, "rendered", string(actual))
+			if assert.NoError(t, err) {
+				assert.Equal(t, "rendered", string(actual))
+			}
 		})
 	}
 	synctest.Wait()

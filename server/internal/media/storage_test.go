@@ -36,62 +36,79 @@ func connectToBucket(endpoint, bucket string) media.Storage {
 	})
 }
 
-func runOnEachStorage(t *testing.T, test func(t *testing.T, storage media.Storage)) {
+func createS3Storage(t *testing.T) media.Storage {
 	t.Helper()
-	t.Run("directory", func(t *testing.T) { test(t, createDirectoryStorage(t)) })
-	t.Run("s3", func(t *testing.T) { test(t, connectToBucket(startS3Server(t), "media")) })
+	return connectToBucket(startS3Server(t), "media")
 }
 
+// Every contract test runs on each of these.
+var storageFactories = map[string]func(*testing.T) media.Storage{"directory": createDirectoryStorage, "s3": createS3Storage}
+
 func TestStorageReturnsWhatWasPut(t *testing.T) {
-	runOnEachStorage(t, func(t *testing.T, storage media.Storage) {
-		expected := []byte{0, 1, 0xFF, '\r', '\n'}
-		require.NoError(t, storage.Put(t.Context(), testKey, expected))
+	for name, createStorage := range storageFactories {
+		t.Run(name, func(t *testing.T) {
+			storage := createStorage(t)
+			expected := []byte{0, 1, 0xFF, '\r', '\n'}
+			require.NoError(t, storage.Put(t.Context(), testKey, expected))
 
-		actual, err := storage.Get(t.Context(), testKey)
+			actual, err := storage.Get(t.Context(), testKey)
 
-		require.NoError(t, err)
-		assert.Equal(t, expected, actual)
-	})
+			require.NoError(t, err)
+			assert.Equal(t, expected, actual)
+		})
+	}
 }
 
 func TestStorageReplacesAnObject(t *testing.T) {
-	runOnEachStorage(t, func(t *testing.T, storage media.Storage) {
-		require.NoError(t, storage.Put(t.Context(), testKey, []byte("the first version")))
-		require.NoError(t, storage.Put(t.Context(), testKey, []byte("second")))
+	for name, createStorage := range storageFactories {
+		t.Run(name, func(t *testing.T) {
+			storage := createStorage(t)
+			require.NoError(t, storage.Put(t.Context(), testKey, []byte("the first version")))
+			require.NoError(t, storage.Put(t.Context(), testKey, []byte("second")))
 
-		actual, err := storage.Get(t.Context(), testKey)
+			actual, err := storage.Get(t.Context(), testKey)
 
-		require.NoError(t, err)
-		assert.Equal(t, "second", string(actual))
-	})
+			require.NoError(t, err)
+			assert.Equal(t, "second", string(actual))
+		})
+	}
 }
 
 func TestStorageReportsADeletedObjectAsNotFound(t *testing.T) {
-	runOnEachStorage(t, func(t *testing.T, storage media.Storage) {
-		require.NoError(t, storage.Put(t.Context(), testKey, []byte("content")))
-		require.NoError(t, storage.Delete(t.Context(), testKey))
+	for name, createStorage := range storageFactories {
+		t.Run(name, func(t *testing.T) {
+			storage := createStorage(t)
+			require.NoError(t, storage.Put(t.Context(), testKey, []byte("content")))
+			require.NoError(t, storage.Delete(t.Context(), testKey))
 
-		_, err := storage.Get(t.Context(), testKey)
+			_, err := storage.Get(t.Context(), testKey)
 
-		assert.ErrorIs(t, err, media.ErrNotFound)
-	})
+			assert.ErrorIs(t, err, media.ErrNotFound)
+		})
+	}
 }
 
 func TestStorageDeletesAMissingObjectWithoutError(t *testing.T) {
-	runOnEachStorage(t, func(t *testing.T, storage media.Storage) {
-		assert.NoError(t, storage.Delete(t.Context(), testKey))
-	})
+	for name, createStorage := range storageFactories {
+		t.Run(name, func(t *testing.T) {
+			storage := createStorage(t)
+			assert.NoError(t, storage.Delete(t.Context(), testKey))
+		})
+	}
 }
 
 func TestStorageRefusesInvalidKeys(t *testing.T) {
-	runOnEachStorage(t, func(t *testing.T, storage media.Storage) {
-		for _, key := range []string{"", "artwork", "/a.webp", "../a.webp", "a/../b.webp", "a//b.webp", "a\x00.webp"} {
-			_, err := storage.Get(t.Context(), key)
-			require.ErrorIs(t, err, media.ErrInvalidKey, "Get(%q)", key)
-			require.ErrorIs(t, storage.Put(t.Context(), key, nil), media.ErrInvalidKey, "Put(%q)", key)
-			require.ErrorIs(t, storage.Delete(t.Context(), key), media.ErrInvalidKey, "Delete(%q)", key)
-		}
-	})
+	for name, createStorage := range storageFactories {
+		t.Run(name, func(t *testing.T) {
+			storage := createStorage(t)
+			for _, key := range []string{"", "artwork", "/a.webp", "../a.webp", "a/../b.webp", "a//b.webp", "a\x00.webp"} {
+				_, err := storage.Get(t.Context(), key)
+				require.ErrorIs(t, err, media.ErrInvalidKey, "Get(%q)", key)
+				require.ErrorIs(t, storage.Put(t.Context(), key, nil), media.ErrInvalidKey, "Put(%q)", key)
+				require.ErrorIs(t, storage.Delete(t.Context(), key), media.ErrInvalidKey, "Delete(%q)", key)
+			}
+		})
+	}
 }
 
 func TestS3StorageDistinguishesAMissingBucketFromAMissingObject(t *testing.T) {

@@ -2,6 +2,7 @@ package preview
 
 import (
 	"fmt"
+	"slices"
 	"strings"
 
 	"sipdex/server/internal/artwork"
@@ -43,8 +44,8 @@ func drawSidebar(target *canvas.Canvas, list TierList) error {
 		target.Fill(line.AlignLeft(baseline, fontSize), canvas.Solid(textColor))
 	}
 
-	for index := len(featured) - 1; index >= 0; index-- {
-		drawArtwork(target, featured[index], featuredBoxes[index])
+	for index, flavor := range slices.Backward(featured) {
+		drawArtwork(target, flavor, featuredBoxes[index])
 	}
 	return nil
 }

@@ -68,9 +68,10 @@ func traceGlyph(face *font.Face, glyphID font.GID, origin canvas.Point) canvas.P
 			path = append(path, canvas.Polygon{point})
 		case opentype.SegmentOpQuadTo:
 			path[last] = path[last].AppendCurve(point, convertPoint(segment.Args[1]))
-		default:
-			// TrueType outlines have no cubic curves.
+		case opentype.SegmentOpLineTo:
 			path[last] = append(path[last], point)
+		case opentype.SegmentOpCubeTo:
+			panic("cubic glyph outline: embed only fonts with TrueType outlines")
 		}
 	}
 	return path
