@@ -6,6 +6,8 @@ CREATE TABLE community_ratings (
     device_key_hash bytea NOT NULL,
     flavor_id       text COLLATE "C" NOT NULL REFERENCES flavors,
     score           numeric(3, 1) NOT NULL CHECK (score BETWEEN 0 AND 10),
+    -- Integers sum more than twice as fast as numeric values, and their index entries are deduplicated.
+    score_tenths    smallint NOT NULL GENERATED ALWAYS AS (score * 10) STORED,
     updated_at      timestamptz NOT NULL DEFAULT now(),
     PRIMARY KEY (device_key_hash, flavor_id)
 ) WITH (
@@ -13,7 +15,7 @@ CREATE TABLE community_ratings (
     autovacuum_vacuum_scale_factor = 0.01,
     autovacuum_vacuum_insert_scale_factor = 0.01
 );
-CREATE INDEX community_ratings_scores ON community_ratings (flavor_id) INCLUDE (score);
+CREATE INDEX community_ratings_scores ON community_ratings (flavor_id, score_tenths);
 
 CREATE TABLE barcode_submissions (
     device_key_hash bytea NOT NULL,

@@ -74,7 +74,7 @@ func TestConcurrentEditsCannotPutABarcodeOnTwoFlavors(t *testing.T) {
 	second.Go(func() { assert.ErrorContains(t, database.TryExec(statement, "holy-mojito-macaw"), "already belongs") })
 
 	// Commit only once the second edit waits for the first.
-	for database.CountRows("pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'") == 0 {
+	for database.CountBlockedStatements() == 0 {
 		require.Zero(t, database.CountRows("flavors WHERE '4006381333931' = ANY (barcodes)"))
 	}
 	require.NoError(t, first.Commit())

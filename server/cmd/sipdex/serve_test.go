@@ -89,17 +89,14 @@ func TestLinksAndPreviewsWorkWithRedisStopped(t *testing.T) {
 func TestShutdownLetsARequestInProgressFinish(t *testing.T) {
 	database := testdb.New(t)
 	server := startServer(t, database.URL, "CHART_REFRESH_INTERVAL=1h")
-	blocker, err := database.Store.Pool().BeginTx(t.Context(), nil)
-	require.NoError(t, err)
-	_, err = blocker.ExecContext(t.Context(), "LOCK community_ratings")
-	require.NoError(t, err)
+	unlock := database.LockTable("community_ratings")
 	results := make(chan error, 2)
 	go func() {
 		_, err := server.Send(t.Context(), buildRating(0))
 		results <- err
 	}()
 	require.Eventually(t, func() bool {
-		return database.CountRows("pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'") > 0
+		return database.CountBlockedStatements() > 0
 	}, waitTimeout, pollInterval)
 
 	go func() { results <- server.Stop() }()
@@ -107,7 +104,7 @@ func TestShutdownLetsARequestInProgressFinish(t *testing.T) {
 		_, err := server.Send(t.Context(), serverprocess.Request{Method: http.MethodGet, Path: "/healthz"})
 		return err != nil
 	}, waitTimeout, pollInterval)
-	require.NoError(t, blocker.Commit())
+	unlock()
 
 	require.NoError(t, <-results)
 	require.NoError(t, <-results)

@@ -17,6 +17,9 @@ import (
 // cannot be applied after the DELETE that follows it.
 const RequestTimeout = 8 * time.Second
 
+// imageTimeout lets an image wait behind the renders of a whole page of new artwork.
+const imageTimeout = 50 * time.Second
+
 // logRequest logs the route pattern, because a path can contain a slug. It logs no address.
 func (h *handlers) logRequest(c *gin.Context) {
 	start := time.Now()
@@ -25,11 +28,13 @@ func (h *handlers) logRequest(c *gin.Context) {
 		"status", c.Writer.Status(), "duration", time.Since(start))
 }
 
-func setDeadline(c *gin.Context) {
-	ctx, cancel := context.WithTimeout(c.Request.Context(), RequestTimeout)
-	defer cancel()
-	c.Request = c.Request.WithContext(ctx)
-	c.Next()
+func limitDuration(timeout time.Duration) gin.HandlerFunc {
+	return func(c *gin.Context) {
+		ctx, cancel := context.WithTimeout(c.Request.Context(), timeout)
+		defer cancel()
+		c.Request = c.Request.WithContext(ctx)
+		c.Next()
+	}
 }
 
 func setDefaultHeaders(c *gin.Context) {

@@ -71,7 +71,7 @@ func (h *handlers) newEngine() (*gin.Engine, error) {
 	}
 
 	// The nil writer keeps Gin from logging the headers of a request that panicked.
-	engine.Use(h.logRequest, gin.CustomRecoveryWithWriter(nil, h.handlePanic), setDeadline, setDefaultHeaders)
+	engine.Use(h.logRequest, gin.CustomRecoveryWithWriter(nil, h.handlePanic), setDefaultHeaders)
 	if len(h.Config.CORSOrigins) > 0 {
 		corsConfig := cors.DefaultConfig()
 		corsConfig.AllowOrigins = h.Config.CORSOrigins
@@ -101,19 +101,22 @@ func (h *handlers) registerRoutes(engine *gin.Engine) error {
 	if err != nil {
 		return err
 	}
-	openapi.RegisterHandlersWithOptions(engine.Group("", limitRate, h.bufferBody, validateRequest), h,
+	routes := engine.Group("", limitDuration(RequestTimeout))
+	openapi.RegisterHandlersWithOptions(routes.Group("", limitRate, h.bufferBody, validateRequest), h,
 		openapi.GinServerOptions{ErrorHandler: func(c *gin.Context, err error, _ int) {
 			h.writeError(c, domain.Errorf(domain.CodeInvalidRequest, "%v", err))
 		}})
 
 	readMethods := []string{http.MethodGet, http.MethodHead}
-	engine.Match(readMethods, "/t/:slug", limitRate, gzip.Gzip(gzip.BestSpeed), h.getSharePage)
-	engine.Match(readMethods, "/t/:slug/preview.jpg", limitRate, h.getSharePreview)
-	// One screen or page loads hundreds of images, so they are not rate-limited.
-	engine.Match(readMethods, "/media/*path", h.getMedia)
-	engine.Match(readMethods, "/.well-known/apple-app-site-association", h.getAppleAppSiteAssociation)
-	engine.Match(readMethods, "/.well-known/assetlinks.json", h.getAssetLinks)
-	engine.Match(readMethods, "/healthz", h.getLiveness)
-	engine.Match(readMethods, "/readyz", h.getReadiness)
+	routes.Match(readMethods, "/t/:slug", limitRate, gzip.Gzip(gzip.BestSpeed), h.getSharePage)
+	routes.Match(readMethods, "/.well-known/apple-app-site-association", h.getAppleAppSiteAssociation)
+	routes.Match(readMethods, "/.well-known/assetlinks.json", h.getAssetLinks)
+	routes.Match(readMethods, "/healthz", h.getLiveness)
+	routes.Match(readMethods, "/readyz", h.getReadiness)
+
+	imageRoutes := engine.Group("", limitDuration(imageTimeout))
+	imageRoutes.Match(readMethods, "/t/:slug/preview.jpg", limitRate, h.getSharePreview)
+	// One screen or page loads hundreds of these, so they are not rate-limited.
+	imageRoutes.Match(readMethods, "/media/*path", h.getMedia)
 	return nil
 }

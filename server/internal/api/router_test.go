@@ -3,8 +3,10 @@ package api_test
 import (
 	"net/http"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"sipdex/server/internal/domain"
 )
@@ -122,4 +124,20 @@ func TestForwardedAddressCountsOnlyFromATrustedProxy(t *testing.T) {
 
 		assert.Equal(t, expected, server.get("/charts", headers{"X-Forwarded-For": "198.51.100.2"}).Code)
 	}
+}
+
+func TestWritePastItsDeadlineIsNeverApplied(t *testing.T) {
+	t.Parallel()
+	server := newServer(t)
+	unlock := server.database.LockTable("community_ratings")
+
+	response := server.send(http.MethodPut, "/ratings/"+lemonadeID, `{"score":5}`, asDevice(0))
+
+	assert.Equal(t, http.StatusServiceUnavailable, response.Code)
+	// The statement must end on its own, while the lock is still held.
+	require.Eventually(t, func() bool {
+		return server.database.CountBlockedStatements() == 0
+	}, 10*time.Second, 10*time.Millisecond)
+	unlock()
+	assert.Zero(t, server.database.CountRows("community_ratings"))
 }

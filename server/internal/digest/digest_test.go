@@ -52,7 +52,7 @@ func startSMTPServer(t *testing.T) (config.SMTP, inbox) {
 	go func() { serveResult <- server.Serve(listener) }()
 	t.Cleanup(func() {
 		require.NoError(t, listener.Close())
-		<-serveResult
+		require.ErrorIs(t, <-serveResult, net.ErrClosed)
 	})
 	return config.SMTP{
 		Host: "127.0.0.1", Port: listener.Addr().(*net.TCPAddr).Port, Security: config.SecurityNone,

@@ -6,6 +6,13 @@ import (
 	"sipdex/server/internal/domain"
 )
 
+const (
+	// One division of two integers, so equal means are equal floats.
+	meanAndCount   = "sum(score_tenths)::float8 / (10 * count(*)) AS mean, count(*)"
+	selectAverages = `SELECT id, coalesce(mean, 0) AS mean, count FROM flavors,
+		LATERAL (SELECT ` + meanAndCount + ` FROM community_ratings WHERE flavor_id = flavors.id) ratings`
+)
+
 // PutRating creates or replaces a device's score for a flavor.
 func (s *Store) PutRating(ctx context.Context, device domain.DeviceKeyHash, flavorID string, score float64) error {
 	err := s.db.WithContext(ctx).Exec(`
@@ -33,32 +40,28 @@ func (s *Store) DeleteDevice(ctx context.Context, device domain.DeviceKeyHash) e
 	return wrapError("delete device", err)
 }
 
+// GetAverage returns the average over all ratings of a flavor.
+func (s *Store) GetAverage(ctx context.Context, flavorID string) (domain.Average, error) {
+	var average domain.Average
+	result := s.db.WithContext(ctx).Raw(selectAverages+" WHERE id = ?", flavorID).Scan(&average)
+	if result.Error == nil && result.RowsAffected == 0 {
+		return average, domain.NewUnknownFlavorError(flavorID)
+	}
+	return average, wrapError("read average", result.Error)
+}
+
 // GetAverages returns the averages by flavor id. It leaves out ids that are not in the catalog.
 func (s *Store) GetAverages(ctx context.Context, flavorIDs []string) (map[string]domain.Average, error) {
 	var rows []struct {
-		ID    string
-		Mean  float64
-		Count int
+		ID string
+		domain.Average
 	}
-	err := s.db.WithContext(ctx).Raw(`
-		SELECT id, mean, count FROM flavors, LATERAL (
-			SELECT coalesce(avg(score), 0)::float8 AS mean, count(*) FROM community_ratings WHERE flavor_id = flavors.id
-		) ratings WHERE id = ANY(?)`, newTextArray(flavorIDs)).Scan(&rows).Error
+	err := s.db.WithContext(ctx).Raw(selectAverages+" WHERE id = ANY(?)", newTextArray(flavorIDs)).Scan(&rows).Error
 	averages := make(map[string]domain.Average, len(rows))
 	for _, row := range rows {
-		averages[row.ID] = domain.Average{Mean: row.Mean, Count: row.Count}
+		averages[row.ID] = row.Average
 	}
 	return averages, wrapError("read averages", err)
-}
-
-// GetAverage returns the average over all ratings of a flavor.
-func (s *Store) GetAverage(ctx context.Context, flavorID string) (domain.Average, error) {
-	averages, err := s.GetAverages(ctx, []string{flavorID})
-	average, found := averages[flavorID]
-	if err == nil && !found {
-		return average, domain.NewUnknownFlavorError(flavorID)
-	}
-	return average, err
 }
 
 // RankFlavors returns all active flavors with a public average, best first. It reads every rating.
@@ -67,7 +70,7 @@ func (s *Store) RankFlavors(ctx context.Context) ([]domain.RankedFlavor, error) 
 	err := s.db.WithContext(ctx).Raw(`
 		SELECT flavor_id, brand_id, category, mean, count
 		FROM (
-			SELECT flavor_id, avg(score)::float8 AS mean, count(*) FROM community_ratings
+			SELECT flavor_id, `+meanAndCount+` FROM community_ratings
 			GROUP BY flavor_id HAVING count(*) >= ?
 		) ratings
 		JOIN flavors ON id = flavor_id AND active

@@ -103,6 +103,22 @@ func (d *Database) CountRows(source string) int {
 	return count
 }
 
+// CountBlockedStatements counts the statements that wait for a lock.
+func (d *Database) CountBlockedStatements() int {
+	d.t.Helper()
+	return d.CountRows("pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'")
+}
+
+// LockTable blocks all access to a table until the returned function is called.
+func (d *Database) LockTable(table string) (unlock func()) {
+	d.t.Helper()
+	transaction, err := d.Store.Pool().BeginTx(d.t.Context(), nil)
+	require.NoError(d.t, err)
+	_, err = transaction.ExecContext(d.t.Context(), "LOCK "+table)
+	require.NoError(d.t, err)
+	return func() { require.NoError(d.t, transaction.Commit()) }
+}
+
 // StartOutage ends all connections and refuses new ones until the returned function is called.
 func (d *Database) StartOutage() (endOutage func()) {
 	d.t.Helper()
@@ -144,18 +160,23 @@ func (starterMigrator) Hash() (string, error) {
 	return fmt.Sprintf("%x", hash.Sum(nil)), nil
 }
 
-func (starterMigrator) Migrate(ctx context.Context, db *sql.DB, config pgtestdb.Config) error {
-	if err := migrations.Apply(ctx, db); err != nil {
-		return err
-	}
+func (starterMigrator) Migrate(ctx context.Context, _ *sql.DB, config pgtestdb.Config) error {
+	return Install(ctx, config.URL())
+}
+
+// Install applies the migrations to a database and inserts the starter catalog.
+func Install(ctx context.Context, databaseURL string) error {
 	catalog, err := seed.ReadCatalog()
 	if err != nil {
 		return err
 	}
-	database, err := store.Open(ctx, config.URL())
+	database, err := store.Open(ctx, databaseURL)
 	if err != nil {
 		return err
 	}
 	defer database.Close()
+	if err := migrations.Apply(ctx, database.Pool()); err != nil {
+		return err
+	}
 	return database.InsertCatalog(ctx, catalog)
 }
