@@ -1,0 +1,28 @@
+export type AppearanceSetting = 'system' | 'light' | 'dark';
+export type HapticEffect = 'selection' | 'impact' | 'success' | 'error';
+export type Unsubscribe = () => void;
+
+/** The operating system around the app. */
+export interface Device {
+  appVersion: string;
+  /** BCP 47 tags in the user's order of preference. */
+  getLanguageTags(): string[];
+  subscribeToForeground(listener: (isForeground: boolean) => void): Unsubscribe;
+  /** While subscribed, the newest listener receives Android's back button instead of navigation. */
+  subscribeToBackButton(listener: () => void): Unsubscribe;
+  /** Applies the setting to system UI, such as the keyboard. */
+  setAppearance(appearance: AppearanceSetting): void;
+  playHaptic(effect: HapticEffect): void;
+  hideSplashScreen(): void;
+}
+
+export interface Clock {
+  /** Milliseconds since the Unix epoch. */
+  now(): number;
+}
+
+export interface RandomSource {
+  createUuid(): string;
+  /** Uniform in [0, 1). */
+  createFraction(): number;
+}

@@ -1,0 +1,5 @@
+import type { Cloud } from '../cloud';
+
+export function createCloud(): Cloud {
+  return {};
+}

@@ -1,0 +1,38 @@
+import Constants from 'expo-constants';
+import * as Haptics from 'expo-haptics';
+import { getLocales } from 'expo-localization';
+import * as SplashScreen from 'expo-splash-screen';
+import { Appearance, AppState, BackHandler } from 'react-native';
+
+import type { Device, HapticEffect } from '../device';
+
+const HAPTIC_EFFECTS: Record<HapticEffect, () => Promise<void>> = {
+  selection: () => Haptics.selectionAsync(),
+  impact: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium),
+  success: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
+  error: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error),
+};
+
+export function createDevice(): Device {
+  return {
+    appVersion: Constants.expoConfig?.version ?? '',
+    getLanguageTags: () => getLocales().map((locale) => locale.languageTag),
+    subscribeToForeground(listener) {
+      const subscription = AppState.addEventListener('change', (state) =>
+        listener(state === 'active'),
+      );
+      return () => subscription.remove();
+    },
+    subscribeToBackButton(listener) {
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        listener();
+        return true;
+      });
+      return () => subscription.remove();
+    },
+    setAppearance: (appearance) =>
+      Appearance.setColorScheme(appearance === 'system' ? 'auto' : appearance),
+    playHaptic: (effect) => void HAPTIC_EFFECTS[effect](),
+    hideSplashScreen: () => SplashScreen.hide(),
+  };
+}

@@ -1,0 +1,5 @@
+import type { PhotoPicker } from '../photo-picker';
+
+export function createPhotoPicker(): PhotoPicker {
+  return {};
+}

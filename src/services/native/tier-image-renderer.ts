@@ -1,0 +1,5 @@
+import type { TierImageRenderer } from '../tier-image-renderer';
+
+export function createTierImageRenderer(): TierImageRenderer {
+  return {};
+}
