@@ -1,0 +1,3 @@
+import { defineMessages } from '../define-messages';
+
+export const tierSharing = defineMessages({ en: {}, de: {}, es: {}, nl: {}, ca: {} });
