@@ -1,0 +1,96 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { FlavorCard } from '../../components/FlavorCard';
+import { FlavorRow } from '../../components/FlavorRow';
+import { FLOATING_BUTTON_CLEARANCE } from '../../components/FloatingButton';
+import type { Flavor } from '../../domain/flavor';
+import { useOpenFlavor } from '../../navigation/routes';
+import { useRuntime } from '../../store/hooks';
+import { SPACING } from '../../theme/tokens';
+
+const MIN_CARD_WIDTH = 160;
+
+interface CatalogListProps {
+  flavors: readonly Flavor[];
+  view: 'cards' | 'rows';
+  /** The list scrolls to the top when this changes. */
+  criteriaKey: string;
+  header: ReactElement | null;
+  footer: ReactElement | null;
+  emptyState: ReactElement;
+}
+
+/** Keyed by position, a new query updates the mounted cells instead of moving them. */
+const getPositionKey = (_: Flavor, index: number) => String(index);
+
+export function CatalogList({
+  flavors,
+  view,
+  criteriaKey,
+  header,
+  footer,
+  emptyState,
+}: CatalogListProps) {
+  const { catalog } = useRuntime();
+  const openFlavor = useOpenFlavor();
+  const { width, fontScale } = useWindowDimensions();
+  const listRef = useRef<FlashListRef<Flavor>>(null);
+  const [isPulled, setIsPulled] = useState(false);
+  const cardColumnCount = Math.max(1, Math.floor(width / (MIN_CARD_WIDTH * fontScale)));
+  const columnCount = view === 'cards' ? cardColumnCount : 1;
+
+  useScrollToTop(listRef);
+  useEffect(() => listRef.current?.scrollToTop(), [criteriaKey]);
+
+  function refreshCatalog() {
+    setIsPulled(true);
+    void catalog.refresh().then(() => setIsPulled(false));
+  }
+
+  function renderFlavor({ item, index }: ListRenderItemInfo<Flavor>) {
+    if (view === 'rows') return <FlavorRow flavor={item} onPress={openFlavor} />;
+    const column = index % columnCount;
+    return (
+      <View
+        style={[
+          styles.cell,
+          column === 0 && styles.firstCell,
+          column === columnCount - 1 && styles.lastCell,
+        ]}
+      >
+        <FlavorCard flavor={item} onPress={openFlavor} style={styles.card} />
+      </View>
+    );
+  }
+
+  return (
+    <FlashList
+      key={`${view}-${columnCount}`}
+      ref={listRef}
+      data={flavors}
+      numColumns={columnCount}
+      keyExtractor={getPositionKey}
+      renderItem={renderFlavor}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      refreshing={isPulled}
+      onRefresh={refreshCatalog}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      ListEmptyComponent={emptyState}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: SPACING.xs, paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  cell: { flex: 1, paddingHorizontal: SPACING.md / 2, paddingBottom: SPACING.md },
+  firstCell: { paddingLeft: SPACING.lg },
+  lastCell: { paddingRight: SPACING.lg },
+  card: { flexGrow: 1 },
+});

@@ -1,0 +1,3 @@
+export function CardUnlockHost() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RandomPickScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CustomFlavorScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CommunityAverage(_props: { flavorId: string }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FlavorOfTheDayScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ScannedCodeNotice(_props: { code: string }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TasteProfileRow() {
+  return null;
+}

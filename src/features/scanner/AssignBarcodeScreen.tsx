@@ -1,0 +1,3 @@
+export function AssignBarcodeScreen() {
+  return null;
+}

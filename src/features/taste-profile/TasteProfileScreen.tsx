@@ -1,0 +1,3 @@
+export function TasteProfileScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TierConflict(_props: { tierListId: string }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TierEditorScreen() {
+  return null;
+}

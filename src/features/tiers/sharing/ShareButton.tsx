@@ -1,0 +1,3 @@
+export function ShareButton(_props: { tierListId: string }) {
+  return null;
+}

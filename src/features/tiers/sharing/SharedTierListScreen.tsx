@@ -1,0 +1,3 @@
+export function SharedTierListScreen() {
+  return null;
+}

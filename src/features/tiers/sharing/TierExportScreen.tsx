@@ -1,0 +1,3 @@
+export function TierExportScreen() {
+  return null;
+}
