@@ -1,0 +1,5 @@
+import type { Camera } from '../../src/services/camera';
+
+export function createCamera(): Camera {
+  return {};
+}

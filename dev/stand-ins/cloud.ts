@@ -1,0 +1,5 @@
+import type { Cloud } from '../../src/services/cloud';
+
+export function createCloud(): Cloud {
+  return {};
+}

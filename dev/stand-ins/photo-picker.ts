@@ -1,0 +1,5 @@
+import type { PhotoPicker } from '../../src/services/photo-picker';
+
+export function createPhotoPicker(): PhotoPicker {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { TierImageRenderer } from '../../src/services/tier-image-renderer';
+
+export function createTierImageRenderer(): TierImageRenderer {
+  return {};
+}
