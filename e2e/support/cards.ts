@@ -1,0 +1,16 @@
+import type { Page } from '@playwright/test';
+
+import { cards } from '../../src/i18n/messages/cards';
+
+const UNLOCK_TITLES = new RegExp(
+  Object.values(cards)
+    .map((messages) => messages.newCard)
+    .join('|'),
+);
+
+/** Closes the card unlock overlay, in any language, whenever it covers the page. */
+export async function dismissCardUnlocks(page: Page): Promise<void> {
+  const overlay = page.getByRole('dialog', { name: UNLOCK_TITLES });
+  // The last button is "Skip" for several cards and "Add to collection" for one.
+  await page.addLocatorHandler(overlay, () => overlay.getByRole('button').last().click());
+}
