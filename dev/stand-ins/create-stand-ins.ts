@@ -18,7 +18,7 @@ import { createTierImageRenderer } from './tier-image-renderer';
 import { createWidgets } from './widgets';
 
 export async function createStandIns(): Promise<Services> {
-  const serverUrl = getOption('server') ?? process.env.EXPO_PUBLIC_API_URL ?? location.origin;
+  const serverUrl = getOption('server') ?? `http://${location.hostname}:8080`;
   const httpApi = createHttpApi(serverUrl);
   return {
     api: getOption('catalog') === 'fixed' ? { ...httpApi, ...fixedCatalogApi } : httpApi,
