@@ -1,5 +1,5 @@
 const ESM_PACKAGES =
-  'react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@gorhom|@shopify|@formatjs|@bacons';
+  'react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@gorhom|@shopify|@formatjs|@bacons|fast-check|pure-rand';
 
 function createProject(platform, testMatch) {
   return {
