@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 /** Checks a property with a fixed seed, so that a failure repeats. */
 export function assertProperty(property) {

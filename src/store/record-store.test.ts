@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { buildRatingChange, buildStateChange, NOW } from '../../test/builders';
 import { createFakeServices } from '../../test/fakes/services';
