@@ -1,5 +1,16 @@
 import type { TierImageRenderer } from '../../src/services/tier-image-renderer';
 
+/** Skia's modules read CanvasKit when they are evaluated, so it has to load first. */
+async function loadRenderer(): Promise<TierImageRenderer> {
+  const { LoadSkiaWeb } = await import('@shopify/react-native-skia/lib/module/web');
+  await LoadSkiaWeb({ locateFile: (fileName) => `/${fileName}` });
+  const { loadCanvasKitRenderer } = await import('./canvaskit-renderer');
+  return loadCanvasKitRenderer();
+}
+
 export function createTierImageRenderer(): TierImageRenderer {
-  return {};
+  let renderer: Promise<TierImageRenderer> | undefined;
+  return {
+    renderPage: async (content) => (await (renderer ??= loadRenderer())).renderPage(content),
+  };
 }

@@ -1,0 +1,20 @@
+import { Asset } from 'expo-asset';
+
+import { loadFonts } from './load-fonts';
+import logo from '../../assets/icon.png';
+import arabicFont from '../../server/internal/typeset/fonts/IBMPlexSansArabic-Bold.ttf';
+import latinFont from '../../server/internal/typeset/fonts/Inter-ExtraBold.ttf';
+import emojiFont from '../../server/internal/typeset/fonts/NotoEmoji-Bold.ttf';
+import hebrewFont from '../../server/internal/typeset/fonts/NotoSansHebrew-ExtraBold.ttf';
+import { renderPageWithSkia } from '../../src/services/tier-image/skia-renderer';
+import type { TierImageRenderer } from '../../src/services/tier-image-renderer';
+
+const getUri = (assetId: number) => Asset.fromModule(assetId).uri;
+
+/** The phone's drawing code, with the server's fonts in place of the system's. */
+export async function loadCanvasKitRenderer(): Promise<TierImageRenderer> {
+  const fonts = await loadFonts([latinFont, hebrewFont, arabicFont, emojiFont].map(getUri));
+  return {
+    renderPage: (content) => renderPageWithSkia(content, { fonts, logoSource: getUri(logo) }),
+  };
+}

@@ -1,0 +1,42 @@
+import { useQuery } from '@tanstack/react-query';
+
+import type { Flavor } from '../../../domain/flavor';
+import type { Services } from '../../../services/services';
+import type { TierImageContent } from '../../../services/tier-image-renderer';
+import { useServices } from '../../../store/hooks';
+
+/** On a connection that stalls, an uncached picture must not hold up the export. */
+export const PICTURE_TIMEOUT_MS = 8_000;
+
+type PageContent = Omit<TierImageContent, 'pictures'>;
+
+async function readPicture({ api, images, photos }: Services, flavor: Flavor) {
+  const [photoFileName] = flavor.photoFileNames;
+  if (photoFileName !== undefined) return photos.readPhoto(photoFileName);
+  return flavor.imageUrl === null ? null : images.readImage(api.serverUrl + flavor.imageUrl);
+}
+
+async function renderTierImage(services: Services, content: PageContent) {
+  const timeout = new Promise<null>((resolve) => setTimeout(resolve, PICTURE_TIMEOUT_MS, null));
+  const pictures = await Promise.all(
+    content.page.rows
+      .flatMap((row) => row.tiles)
+      .map(async ({ flavor }) => {
+        const picture = readPicture(services, flavor).catch(() => null);
+        return [flavor.id, await Promise.race([picture, timeout])] as const;
+      }),
+  );
+  return services.tierImageRenderer.renderPage({ ...content, pictures: new Map(pictures) });
+}
+
+/** Renders one page. Only the visible page stays in memory. */
+export function useTierImage(content: PageContent) {
+  const services = useServices();
+  return useQuery({
+    queryKey: ['tierImage', content],
+    queryFn: () => renderTierImage(services, content),
+    networkMode: 'always',
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+}
