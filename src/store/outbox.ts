@@ -6,6 +6,11 @@ import { ApiError, type Api } from '../services/api/api';
 
 const INITIAL_RETRY_DELAY_MS = 2_000;
 const MAX_RETRY_DELAY_MS = 60_000;
+/**
+ * Each removal rewrites the stored queue, so finished operations leave it in batches. They are
+ * idempotent, and a restart repeats them in their order.
+ */
+const REMOVAL_BATCH_SIZE = 50;
 
 const deviceKey = z.string();
 const flavorId = z.string();
@@ -75,18 +80,29 @@ export function createOutbox(api: Api, deviceValues: DeviceValueStore, writeQueu
     }
   }
 
+  function scheduleRetry(): void {
+    retryTimer = setTimeout(() => void flush(), retryDelayMs);
+    retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+  }
+
   async function drain(): Promise<void> {
-    // The change behind an operation reaches storage before it reaches the server.
-    await writeQueue.flush();
-    for (let next = getPending()[0]; next && isStarted; next = getPending()[0]) {
-      if (!(await attemptOperation(next))) {
-        if (isStarted) retryTimer = setTimeout(() => void flush(), retryDelayMs);
-        retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
-        break;
-      }
-      retryDelayMs = INITIAL_RETRY_DELAY_MS;
-      discard((operation) => operation === next);
+    const finished = new Set<OutboxOperation>();
+    const findNext = () => getPending().find((operation) => !finished.has(operation));
+    function removeFinished() {
+      if (finished.size > 0) discard((operation) => finished.has(operation));
+      finished.clear();
     }
+
+    // A change reaches storage before the server, or a restart could forget what it has to delete.
+    while (await writeQueue.flush()) {
+      const next = findNext();
+      if (!next || !isStarted || !(await attemptOperation(next))) break;
+      retryDelayMs = INITIAL_RETRY_DELAY_MS;
+      finished.add(next);
+      if (finished.size >= REMOVAL_BATCH_SIZE) removeFinished();
+    }
+    removeFinished();
+    if (isStarted && findNext()) scheduleRetry();
     activeDrain = null;
   }
 
