@@ -29,6 +29,7 @@ export function SearchField({ label, style, ...inputProps }: SearchFieldProps) {
         placeholder={label}
         placeholderTextColor={colors.secondaryText}
         maxLength={MAX_QUERY_LENGTH}
+        maxFontSizeMultiplier={1.5}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

@@ -130,7 +130,7 @@ export function createFlavorSearch({
     );
   }
 
-  /** Orders by: the exact name, all words in the name, some in the name, any prefix, the rest. */
+  /** Orders by: the name's start, all words in the name, some in it, any prefix, the rest. */
   function rankMatches(matches: readonly Flavor[], terms: Term[], foldedQuery: string): Flavor[] {
     const ranks: [Flavor[], Flavor[], Flavor[], Flavor[], Flavor[]] = [[], [], [], [], []];
     matches.forEach((flavor) => {
@@ -145,7 +145,7 @@ export function createFlavorSearch({
       if (nameCount + prefixCount < terms.length) ranks[4].push(flavor);
       else if (nameCount === 0) ranks[3].push(flavor);
       else if (nameCount < terms.length) ranks[2].push(flavor);
-      else ranks[flavor.foldedName === foldedQuery ? 0 : 1].push(flavor);
+      else ranks[flavor.foldedName.startsWith(foldedQuery) ? 0 : 1].push(flavor);
     });
     return ranks.flat();
   }

@@ -12,6 +12,7 @@ import { useRuntime } from '../../store/hooks';
 import { SPACING } from '../../theme/tokens';
 
 const MIN_CARD_WIDTH = 160;
+const EMPTY_STATE_HEIGHT_RATIO = 0.6;
 
 interface CatalogListProps {
   flavors: readonly Flavor[];
@@ -36,7 +37,7 @@ export function CatalogList({
 }: CatalogListProps) {
   const { catalog } = useRuntime();
   const openFlavor = useOpenFlavor();
-  const { width, fontScale } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const listRef = useRef<FlashListRef<Flavor>>(null);
   const [isPulled, setIsPulled] = useState(false);
   const cardColumnCount = Math.max(1, Math.floor(width / (MIN_CARD_WIDTH * fontScale)));
@@ -82,7 +83,9 @@ export function CatalogList({
       contentContainerStyle={styles.content}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
-      ListEmptyComponent={emptyState}
+      ListEmptyComponent={
+        <View style={{ minHeight: height * EMPTY_STATE_HEIGHT_RATIO }}>{emptyState}</View>
+      }
     />
   );
 }

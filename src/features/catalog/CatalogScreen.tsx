@@ -97,7 +97,7 @@ export function CatalogScreen() {
           />
         }
       />
-      {hasResults && (
+      {(hasResults || query === '') && (
         <FloatingButton
           icon="barcode-scan"
           label={t('catalog.scan')}

@@ -19,7 +19,7 @@ const PAGES = [
   { key: 'privacy', Picture: PrivacyPicture },
 ] as const;
 
-/** Below this window height, the last page drops its picture so that both switches show. */
+/** Below this window height, pictures shrink, and the last page drops its own for the switches. */
 const COMPACT_HEIGHT = 700;
 
 export function Introduction({ onFinish }: { onFinish: () => void }) {
@@ -31,6 +31,7 @@ export function Introduction({ onFinish }: { onFinish: () => void }) {
   const pagerRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const [pageIndex, setPageIndex] = useState(0);
   const isLastPage = pageIndex === PAGES.length - 1;
+  const isCompact = height < COMPACT_HEIGHT;
   const currentPage = PAGES[pageIndex];
   useAnnouncement(currentPage && t(`introduction.${currentPage.key}.title`));
 
@@ -63,7 +64,11 @@ export function Introduction({ onFinish }: { onFinish: () => void }) {
             style={{ width }}
             contentContainerStyle={styles.page}
           >
-            {(key !== 'privacy' || height >= COMPACT_HEIGHT) && <Picture />}
+            {(key !== 'privacy' || !isCompact) && (
+              <View style={isCompact && styles.compactPicture}>
+                <Picture />
+              </View>
+            )}
             <View style={styles.text}>
               <AppText variant="title" role="heading" isCentered>
                 {t(`introduction.${key}.title`)}
@@ -115,6 +120,7 @@ const useStyles = createStyles((colors) => ({
     gap: SPACING.xl,
     paddingHorizontal: SPACING.lg,
   },
+  compactPicture: { marginVertical: -30, transform: [{ scale: 0.75 }] },
   text: { gap: SPACING.sm, maxWidth: '100%', paddingHorizontal: SPACING.sm },
   message: { fontSize: 16, lineHeight: 23 },
   switches: { alignSelf: 'stretch' },
