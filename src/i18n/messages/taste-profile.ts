@@ -19,7 +19,6 @@ export const tasteProfile = defineMessages({
     points: '{{points}} points',
     distribution: 'How you score',
     distributionHint: 'Your ratings by tier',
-    noTendency: 'Not rated yet',
     sweet: {
       low: 'You often want it sweeter',
       right: 'Most are about right for you',
@@ -56,7 +55,6 @@ export const tasteProfile = defineMessages({
     points: '{{points}} Punkte',
     distribution: 'So wertest du',
     distributionHint: 'Deine Bewertungen nach Stufe',
-    noTendency: 'Noch nicht bewertet',
     sweet: {
       low: 'Dir ist es oft nicht süß genug',
       right: 'Meist passt die Süße für dich',
@@ -93,7 +91,6 @@ export const tasteProfile = defineMessages({
     points: '{{points}} puntos',
     distribution: 'Cómo puntúas',
     distributionHint: 'Tus valoraciones por nivel',
-    noTendency: 'Aún sin valorar',
     sweet: {
       low: 'A menudo lo quieres más dulce',
       right: 'El dulzor suele estar a tu gusto',
@@ -130,7 +127,6 @@ export const tasteProfile = defineMessages({
     points: '{{points}} punten',
     distribution: 'Zo scoor je',
     distributionHint: 'Je beoordelingen per tier',
-    noTendency: 'Nog niet beoordeeld',
     sweet: {
       low: 'Je wilt het vaak zoeter',
       right: 'De zoetheid klopt meestal voor jou',
@@ -167,7 +163,6 @@ export const tasteProfile = defineMessages({
     points: '{{points}} punts',
     distribution: 'Com puntues',
     distributionHint: 'Les teves valoracions per nivell',
-    noTendency: 'Encara sense valorar',
     sweet: {
       low: 'Sovint ho vols més dolç',
       right: 'La dolçor sol ser al teu gust',
