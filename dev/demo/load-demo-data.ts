@@ -1,4 +1,5 @@
 import type { Services } from '../../src/services/services';
+import { unlockEarnedCards } from '../../src/store/collection-actions';
 import { INTRODUCTION_SEEN, RECENTLY_VIEWED } from '../../src/store/preferences';
 import { loadRuntime } from '../../src/store/runtime';
 import { getOption } from '../options';
@@ -17,6 +18,7 @@ export async function loadDemoData(services: Services): Promise<void> {
     const { catalog } = runtime.catalog.getState();
     const changes = createDemoCollection(catalog, size, services.clock.now());
     runtime.records.write(changes);
+    unlockEarnedCards(runtime);
     runtime.deviceValues.set(
       RECENTLY_VIEWED,
       changes.slice(0, 8).map((change) => change.id),

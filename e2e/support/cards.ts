@@ -11,6 +11,6 @@ const UNLOCK_TITLES = new RegExp(
 /** Closes the card unlock overlay, in any language, whenever it covers the page. */
 export async function dismissCardUnlocks(page: Page): Promise<void> {
   const overlay = page.getByRole('dialog', { name: UNLOCK_TITLES });
-  // The last button is "Skip" for several cards and "Add to collection" for one.
-  await page.addLocatorHandler(overlay, () => overlay.getByRole('button').last().click());
+  // The first button is "Skip" for several cards and "Add to collection" for one.
+  await page.addLocatorHandler(overlay, () => overlay.getByRole('button').first().click());
 }
