@@ -130,7 +130,9 @@ function compareByRarity(left: CardEntry, right: CardEntry): number {
 }
 
 const COMPARATORS: Record<CardSort, (left: CardEntry, right: CardEntry) => number> = {
-  progress: () => 0,
+  // Unlocked cards are all equally complete, so the rarest leads.
+  progress: (left, right) =>
+    isUnlocked(left) && isUnlocked(right) ? compareByRarity(right, left) : 0,
   rarity: (left, right) => compareByRarity(right, left),
   unlockedAt: (left, right) => (right.unlockedAt ?? 0) - (left.unlockedAt ?? 0),
 };

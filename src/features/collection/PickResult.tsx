@@ -97,6 +97,6 @@ const styles = StyleSheet.create({
   result: { alignItems: 'center', gap: SPACING.xs },
   picture: { marginBottom: SPACING.lg },
   image: { borderRadius: RADIUS.sheet },
-  die: { position: 'absolute', right: -18, bottom: -14 },
+  die: { position: 'absolute', left: -18, bottom: -14 },
   badges: { minHeight: 26, flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

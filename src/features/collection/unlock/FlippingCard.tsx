@@ -99,7 +99,7 @@ export function FlippingCard({ card, width, animation }: FlippingCardProps) {
     // On iOS a view that rotates in depth cuts through its siblings unless it has its own parent.
     <View collapsable={false}>
       <Animated.View style={cardStyle}>
-        <Animated.View style={frontStyle}>
+        <Animated.View testID="card-front" style={frontStyle}>
           <CardFace
             card={card}
             width={width}
