@@ -17,7 +17,7 @@ import (
 // Cursors are values of the catalog clock, so most clients share a few of them.
 const catalogCacheSize = 8
 
-// catalogKey includes the clock, so an entry is never stale.
+// catalogKey includes the clock, so a stale entry is never read.
 type catalogKey struct {
 	since     int64
 	changedAt int64
@@ -62,6 +62,11 @@ func (c *catalogCache) getOrLoad(
 	body, err := encodeBody(changes)
 	if err != nil {
 		return encodedBody{}, fmt.Errorf("encode catalog: %w", err)
+	}
+	for _, cachedKey := range c.bodies.Keys() {
+		if cachedKey.changedAt != key.changedAt {
+			c.bodies.Remove(cachedKey)
+		}
 	}
 	c.bodies.Add(key, body)
 	return body, nil
