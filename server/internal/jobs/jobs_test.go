@@ -13,6 +13,7 @@ import (
 	"time"
 
 	"github.com/hibiken/asynq"
+	"github.com/redis/go-redis/v9"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 )
@@ -29,10 +30,16 @@ func newTestQueue(t *testing.T) (Queue, *asynq.Inspector) {
 	t.Helper()
 	queue, err := NewQueue(cmp.Or(os.Getenv("TEST_REDIS_URL"), "redis://127.0.0.1:6379"), "sipdex-test-"+rand.Text())
 	require.NoError(t, err)
-	inspector := asynq.NewInspector(queue.redis)
+	client := queue.redis.MakeRedisClient().(redis.UniversalClient)
+	inspector := asynq.NewInspectorFromRedisClient(client)
 	t.Cleanup(func() {
-		assert.NoError(t, inspector.DeleteQueue(queue.name, true))
-		assert.NoError(t, inspector.Close())
+		defer client.Close()
+		require.NoError(t, inspector.DeleteQueue(queue.name, true))
+		// DeleteQueue leaves the queue's counters.
+		ctx := context.WithoutCancel(t.Context())
+		for _, key := range client.Keys(ctx, "asynq:{"+queue.name+"}:*").Val() {
+			require.NoError(t, client.Del(ctx, key).Err())
+		}
 	})
 	return queue, inspector
 }
