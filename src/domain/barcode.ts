@@ -1,4 +1,5 @@
 import type { Flavor } from './flavor';
+import type { RecordChange } from './records/stored-record';
 
 export const BARCODE_TYPES = ['ean13', 'ean8', 'upc_a', 'upc_e'] as const;
 
@@ -10,6 +11,11 @@ export interface BarcodeRead {
 
 /** The user's own assignments by 13-digit code. A null `flavorId` unlinks the code. */
 export type BarcodeAssignments = ReadonlyMap<string, { flavorId: string | null }>;
+
+/** The 13-digit codes that one input can mean, the most likely first. */
+export type CandidateCodes = readonly [string, ...string[]];
+
+export type TypingError = 'length' | 'checkDigit';
 
 export interface BarcodeLookup {
   code: string;
@@ -28,7 +34,7 @@ export function isStoreInternal(code: string): boolean {
 }
 
 /** The 13-digit form of an EAN-13, EAN-8 or UPC-A code; null if its length or check digit is wrong. */
-function normalizeCode(digits: string): string | null {
+export function normalizeBarcode(digits: string): string | null {
   if (!PRINTED_CODE.test(digits)) return null;
   const code = digits.padStart(CODE_LENGTH, '0');
   const checksum = [...code].reduce(
@@ -49,7 +55,7 @@ function expandUpcE(digits: string): string {
 }
 
 function normalizeUpcE(digits: string): string | null {
-  return UPC_E_CODE.test(digits) ? normalizeCode(expandUpcE(digits)) : null;
+  return UPC_E_CODE.test(digits) ? normalizeBarcode(expandUpcE(digits)) : null;
 }
 
 /**
@@ -57,19 +63,19 @@ function normalizeUpcE(digits: string): string | null {
  * EAN-8 check, so the reported type decides.
  */
 export function parseBarcodeRead({ type, data }: BarcodeRead): string | null {
-  return type === 'upc_e' ? normalizeUpcE(data) : normalizeCode(data);
+  return type === 'upc_e' ? normalizeUpcE(data) : normalizeBarcode(data);
 }
-
-export type TypedBarcode = { codes: [string, ...string[]] } | { error: 'length' | 'checkDigit' };
 
 /**
  * The 13-digit codes that typed `text` can mean. Eight digits can be valid both as UPC-E and as
  * EAN-8; UPC-E is first, because an EAN-8 code that starts with 0 is store-internal.
  */
-export function parseTypedBarcode(text: string): TypedBarcode {
+export function parseTypedBarcode(
+  text: string,
+): { codes: CandidateCodes } | { error: TypingError } {
   const digits = text.replace(/[\s-]/g, '');
   if (!PRINTED_CODE.test(digits)) return { error: 'length' };
-  const [code, ...otherCodes] = [normalizeUpcE(digits), normalizeCode(digits)].filter(
+  const [code, ...otherCodes] = [normalizeUpcE(digits), normalizeBarcode(digits)].filter(
     (candidate) => candidate !== null,
   );
   return code === undefined ? { error: 'checkDigit' } : { codes: [code, ...otherCodes] };
@@ -84,15 +90,13 @@ export function formatBarcode(code: string): string {
   return `${code.slice(0, 1)} ${code.slice(1, 7)} ${code.slice(7)}`;
 }
 
-/** The catalog's flavor for `code`. An active flavor wins over a discontinued one. */
-export function findCatalogFlavor(code: string, flavors: readonly Flavor[]): Flavor | undefined {
-  const matches = flavors.filter((flavor) => flavor.barcodes.includes(code));
-  return matches.find((flavor) => flavor.active) ?? matches[0];
+function findCatalogFlavor(code: string, flavors: readonly Flavor[]): Flavor | undefined {
+  return flavors.find((flavor) => flavor.barcodes.includes(code));
 }
 
 /** The first of `codes` that has a flavor, or else the first code. Assignments override the catalog. */
 export function lookUpBarcode(
-  codes: readonly [string, ...string[]],
+  codes: CandidateCodes,
   flavors: readonly Flavor[],
   assignments: BarcodeAssignments,
 ): BarcodeLookup {
@@ -108,4 +112,24 @@ export function lookUpBarcode(
 
 export function getAssignedCodes(flavorId: string, assignments: BarcodeAssignments): string[] {
   return [...assignments.keys()].filter((code) => assignments.get(code)?.flavorId === flavorId);
+}
+
+/** Links `code` to `flavor`. If the catalog already does, the change only removes an override. */
+export function getAssignmentChange(
+  code: string,
+  flavor: Pick<Flavor, 'id' | 'barcodes'>,
+  now: number,
+): RecordChange {
+  const values = flavor.barcodes.includes(code) ? null : { flavorId: flavor.id, assignedAt: now };
+  return { kind: 'barcode', id: code, values };
+}
+
+/** Makes `code` unknown. Only a catalog code needs an override, which would hide later additions. */
+export function getUnlinkChange(
+  code: string,
+  flavors: readonly Flavor[],
+  now: number,
+): RecordChange {
+  const values = findCatalogFlavor(code, flavors) ? { flavorId: null, assignedAt: now } : null;
+  return { kind: 'barcode', id: code, values };
 }

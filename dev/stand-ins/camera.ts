@@ -1,5 +1,0 @@
-import type { Camera } from '../../src/services/camera';
-
-export function createCamera(): Camera {
-  return {};
-}
