@@ -57,6 +57,7 @@ export function createRecordStore(storage: RecordStorage, clock: Clock, replicaI
   const emptyState = { ...emptyMaps, storedRecords: new Map() } as unknown as RecordState;
   const store = createStore(() => applyRecords(emptyState, storage.records));
   let latestTimestamp = 0;
+  let { unreadableCount } = storage;
 
   function observeTimestamps(records: readonly StoredRecord[]): void {
     for (const record of records) {
@@ -111,8 +112,13 @@ export function createRecordStore(storage: RecordStorage, clock: Clock, replicaI
   return {
     ...store,
     replicaId,
-    unreadableCount: storage.unreadableCount,
-    removeUnreadableRecords: storage.removeUnreadableRecords,
+    get unreadableCount() {
+      return unreadableCount;
+    },
+    removeUnreadableRecords(): void {
+      storage.removeUnreadableRecords();
+      unreadableCount = 0;
+    },
     createTimestamp,
     replaceRecords,
     write,
