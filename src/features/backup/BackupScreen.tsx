@@ -1,3 +1,88 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { CountGrid } from './CountGrid';
+import { ImportSheet } from './ImportSheet';
+import { useBackupActions } from './use-backup-actions';
+import { Button } from '../../components/Button';
+import { Dialog } from '../../components/Dialog';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen, StackHeader } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
+import { SettingsGroup, SettingsRow } from '../../components/Settings';
+import { getPhotoFileNames, selectBackupRecords } from '../../domain/backup/archive';
+import { useRecords } from '../../store/hooks';
+
 export function BackupScreen() {
-  return null;
+  const { t } = useTranslation();
+  const records = selectBackupRecords(useRecords((state) => state.storedRecords).values());
+  const { activeTask, preview, result, ...actions } = useBackupActions();
+
+  const importButton = (
+    <Button
+      icon="tray-arrow-down"
+      variant={records.length > 0 ? 'tonal' : 'primary'}
+      label={t('backup.import')}
+      isBusy={activeTask === 'import'}
+      onPress={actions.pickFile}
+    />
+  );
+
+  return (
+    <Screen>
+      <StackHeader title={t('more.backup')} />
+      <ScrollContent>
+        {records.length === 0 ? (
+          <EmptyState
+            illustration="backup"
+            title={t('backup.emptyHeading')}
+            message={t('backup.emptyExplanation')}
+          >
+            {importButton}
+          </EmptyState>
+        ) : (
+          <>
+            <View>
+              <EmptyState
+                illustration="backup"
+                title={t('backup.heading')}
+                message={t('backup.explanation')}
+              />
+              <CountGrid records={records} photoCount={getPhotoFileNames(records).length} />
+            </View>
+            <Button
+              icon="export-variant"
+              label={t('backup.create')}
+              isBusy={activeTask === 'backup'}
+              onPress={actions.createBackup}
+            />
+            {importButton}
+            <SettingsGroup>
+              <SettingsRow
+                icon="table-large"
+                title={t('backup.exportCsv')}
+                subtitle={t('backup.exportCsvHint')}
+                disabled={activeTask === 'csv'}
+                onPress={actions.createCsv}
+              />
+            </SettingsGroup>
+          </>
+        )}
+      </ScrollContent>
+      {preview && (
+        <ImportSheet
+          preview={preview}
+          onImport={(options) => actions.confirmImport(preview.backup, options)}
+          onClose={actions.closePreview}
+        />
+      )}
+      {result && (
+        <Dialog
+          {...result}
+          onClose={actions.closeResult}
+          actions={[{ label: t('common.close'), onPress: actions.closeResult }]}
+        />
+      )}
+    </Screen>
+  );
 }
