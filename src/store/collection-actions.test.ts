@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { addBoxToStash, pickFlavorInStock, unlockEarnedCards } from './collection-actions';
 import { removeRating, saveRating, setStatus } from './flavor-actions';
