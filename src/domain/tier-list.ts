@@ -22,6 +22,9 @@ export interface FlavorRow {
   flavors: Flavor[];
 }
 
+/** The `index` that appends to a tier. */
+export const END_INDEX = Infinity;
+
 /** `index` counts the known flavors of the tier, without the flavor that is being moved. */
 export interface TierPosition {
   tier: Tier;
@@ -84,7 +87,7 @@ export function removeFromRows(rows: TierRows, flavorId: string): TierRows {
   return mapRows(rows, (flavorIds) => flavorIds.filter((id) => id !== flavorId));
 }
 
-/** Moves or inserts `flavorId`. An index past the end of the tier appends. */
+/** Moves `flavorId` to `position`, or inserts it there. */
 export function placeFlavor(
   rows: TierRows,
   flavorId: string,
@@ -99,16 +102,21 @@ export function placeFlavor(
   });
 }
 
-/** Moves `flavorId` to the start of the pool, whether or not it is in the list's scope. */
-export function moveToPool({ rows, extraFlavorIds }: Ranking, flavorId: string): Ranking {
+export function removeFlavor({ rows, extraFlavorIds }: Ranking, flavorId: string): Ranking {
   return {
     rows: removeFromRows(rows, flavorId),
-    extraFlavorIds: [flavorId, ...extraFlavorIds.filter((id) => id !== flavorId)],
+    extraFlavorIds: extraFlavorIds.filter((id) => id !== flavorId),
   };
 }
 
+/** Moves `flavorId` to the start of the pool, whether or not it is in the list's scope. */
+export function moveToPool(ranking: Ranking, flavorId: string): Ranking {
+  const { rows, extraFlavorIds } = removeFlavor(ranking, flavorId);
+  return { rows, extraFlavorIds: [flavorId, ...extraFlavorIds] };
+}
+
 /** The `flavorIds` that have a score, best first; equal scores keep their order. */
-export function rankByScore(flavorIds: readonly string[], states: FlavorStates) {
+function rankByScore(flavorIds: readonly string[], states: FlavorStates) {
   return flavorIds
     .flatMap((id) => {
       const score = calculateScore(getFlavorState(states, id).rating);
@@ -135,4 +143,11 @@ export function sortRowsByScore(rows: TierRows, states: FlavorStates): TierRows 
     ...entries.filter((entry) => entry.tier === tier).map((entry) => entry.id),
     ...flavorIds.filter((id) => !scoredIds.has(id)),
   ]);
+}
+
+/** `formatName(name)`, with `name` shortened by whole characters until the result is valid. */
+export function getCopyName(name: string, formatName: (name: string) => string): string {
+  const characters = [...name];
+  while (formatName(characters.join('')).length > MAX_TIER_LIST_NAME_LENGTH) characters.pop();
+  return formatName(characters.join(''));
 }

@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+
+import { TierTile } from '../../../components/TierTile';
+import { Touchable } from '../../../components/Touchable';
+import type { Flavor } from '../../../domain/flavor';
+import { TIERS } from '../../../domain/tier';
+import { END_INDEX, type TierPosition } from '../../../domain/tier-list';
+
+export interface TileActions {
+  onPress: (flavor: Flavor) => void;
+  onMove: (flavorId: string, position: TierPosition | null) => void;
+}
+
+interface TileButtonProps {
+  flavor: Flavor;
+  size: number;
+  /** Where the tile is, for screen readers. */
+  location: string;
+  actions: TileActions;
+}
+
+/** A tile that opens "Move to…". Screen readers also get one action for each tier. */
+export function TileButton({ flavor, size, location, actions }: TileButtonProps) {
+  const { t } = useTranslation();
+  return (
+    <Touchable
+      label={[flavor.name, flavor.brandName, location].filter(Boolean).join(', ')}
+      onPress={() => actions.onPress(flavor)}
+      accessibilityActions={TIERS.map((tier) => ({
+        name: tier,
+        label: t('tiers.move.toTier', { tier }),
+      }))}
+      onAccessibilityAction={({ nativeEvent }) => {
+        const tier = TIERS.find((name) => name === nativeEvent.actionName);
+        if (tier) actions.onMove(flavor.id, { tier, index: END_INDEX });
+      }}
+    >
+      <TierTile flavor={flavor} size={size} />
+    </Touchable>
+  );
+}

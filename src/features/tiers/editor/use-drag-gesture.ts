@@ -1,0 +1,38 @@
+import { usePanGesture } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
+
+import type { Point } from './board-geometry';
+import type { DragHandlers, DragSource } from './use-drag-controller';
+
+const LONG_PRESS_MS = 250;
+
+/**
+ * The gesture of one area of tiles: a long press starts a drag, and an earlier swipe scrolls.
+ * `findSource` is a worklet that returns the tile at a point of the area.
+ */
+export function useDragGesture(
+  { startDrag, updateDrag, endDrag }: DragHandlers,
+  findSource: (point: Point) => DragSource | null,
+) {
+  // In window coordinates, because auto-scroll moves the area under the finger.
+  const pressPoint = useSharedValue<Point | null>(null);
+  return usePanGesture({
+    activateAfterLongPress: LONG_PRESS_MS,
+    maxPointers: 1,
+    onActivate: ({ x, y, absoluteX, absoluteY }) => {
+      'worklet';
+      const source = findSource({ x, y });
+      const hasStarted = source !== null && startDrag(source);
+      pressPoint.set(hasStarted ? { x: absoluteX, y: absoluteY } : null);
+    },
+    onUpdate: ({ absoluteX, absoluteY }) => {
+      'worklet';
+      const start = pressPoint.get();
+      if (start) updateDrag({ x: absoluteX - start.x, y: absoluteY - start.y });
+    },
+    onDeactivate: ({ canceled }) => {
+      'worklet';
+      if (pressPoint.get()) endDrag(canceled);
+    },
+  });
+}
