@@ -46,7 +46,7 @@ export function TierPicker({ selectedTier, score, onSelect }: TierPickerProps) {
         <View style={styles.suggestion}>
           <Icon name="star" size={14} color="secondaryText" />
           <AppText variant="secondary" style={styles.suggestionText}>
-            {t('tiers.suggestion', { score: formatScore(score), tier: suggestedTier })}
+            {t('tiers.suggestion', { score: formatScore(score), tier: getTierForScore(score) })}
           </AppText>
         </View>
       )}
