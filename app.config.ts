@@ -1,7 +1,10 @@
 import type { ExpoConfig } from 'expo/config';
 
+import nativeTexts from './plugins/native-texts.json';
+
 const APP_ID = 'app.sipdex';
 
+/** Gradle and Xcode evaluate this file with NODE_ENV=production to bundle a release build. */
 function readServerUrl(): URL {
   const address = process.env.EXPO_PUBLIC_API_URL;
   if (!address) throw new Error("Set EXPO_PUBLIC_API_URL to the server's address");
@@ -12,7 +15,20 @@ function readServerUrl(): URL {
   return url;
 }
 
-const { hostname } = readServerUrl();
+const { hostname, protocol } = readServerUrl();
+const isHttps = protocol === 'https:';
+
+const buildNumber = process.env.BUILD_NUMBER ?? '1';
+
+const cameraPermission = nativeTexts.en.permissions.NSCameraUsageDescription;
+const photosPermission = nativeTexts.en.permissions.NSPhotoLibraryUsageDescription;
+
+const locales = Object.fromEntries(
+  Object.entries(nativeTexts).map(([language, { permissions, labels }]) => [
+    language,
+    { ios: { ...permissions, 'Localizable.strings': labels }, android: labels },
+  ]),
+);
 
 const config: ExpoConfig = {
   name: 'Sipdex',
@@ -24,13 +40,28 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   experiments: { reactCompiler: true },
+  locales,
   ios: {
     bundleIdentifier: APP_ID,
-    associatedDomains: [`applinks:${hostname}`],
-    infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
+    appleTeamId: process.env.APPLE_TEAM_ID,
+    buildNumber,
+    associatedDomains: isHttps ? [`applinks:${hostname}`] : [],
+    entitlements: { 'com.apple.security.application-groups': [`group.${APP_ID}`] },
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      RCTAsyncStorageExcludeFromBackup: false,
+      // On Android, only the debug manifest allows cleartext traffic.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: !isHttps },
+    },
   },
   android: {
     package: APP_ID,
+    versionCode: Number(buildNumber),
+    // WRITE_EXTERNAL_STORAGE stays: expo-image-picker requires it to take a photo before Android 10.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',
@@ -55,6 +86,17 @@ const config: ExpoConfig = {
         dark: { backgroundColor: '#0B1017' },
       },
     ],
+    ['expo-localization', { supportedLocales: Object.keys(locales), supportsRTL: false }],
+    ['expo-camera', { cameraPermission, microphonePermission: false, recordAudioAndroid: false }],
+    ['expo-image-picker', { cameraPermission, photosPermission, microphonePermission: false }],
+    // Google Sign-In has no plugin here: Android identifies its OAuth client by package and
+    // signing certificate, and iOS uses iCloud.
+    ['react-native-cloud-storage', { iCloudContainerIdentifier: `iCloud.${APP_ID}` }],
+    ['./plugins/with-async-storage-size.ts', { megabytes: 100 }],
+    './plugins/with-android-shortcuts.ts',
+    './plugins/with-android-widgets.ts',
+    './plugins/with-ios-shortcuts.ts',
+    './plugins/with-ios-widgets.ts',
   ],
 };
 
