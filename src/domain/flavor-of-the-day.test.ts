@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { indexById } from './catalog';
 import { getEpochDay, listDailyCandidates, selectFlavorOfTheDay } from './flavor-of-the-day';

@@ -1,7 +1,6 @@
 import { startWidgetUpdates } from './widget-updates';
 import { buildStateChange, NOW } from '../../test/builders';
 import { buildSmallCatalog } from '../../test/catalogs';
-import { createFakeApi } from '../../test/fakes/api';
 import { createTestRuntime } from '../../test/runtime';
 import { SETTINGS_ID } from '../domain/records/record-kinds';
 
@@ -51,7 +50,7 @@ describe('snapshot', () => {
   test('follows the catalog', async () => {
     const { runtime, api, widgets } = await startUpdates();
     const flavors = buildSmallCatalog().flavors.slice(0, 5);
-    api.getCatalog = createFakeApi(buildSmallCatalog({ flavors })).getCatalog;
+    api.catalog = buildSmallCatalog({ flavors });
     await runtime.catalog.refresh();
     await waitForUpdate();
     expect(widgets.displayed.snapshot.progress.caption).toBe('of 5 tried');

@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 
-import { AndroidConfig, XML } from 'expo/config-plugins.js';
+import { AndroidConfig, XML } from 'expo/config-plugins';
 
 import { NATIVE_TEXTS, readText, runPrebuild } from './project.mjs';
 

@@ -3,10 +3,10 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 
-import { IOSConfig } from 'expo/config-plugins.js';
+import plist from '@expo/plist';
+import { IOSConfig } from 'expo/config-plugins';
 
 import { NATIVE_TEXTS, readText, runPrebuild } from './project.mjs';
-import plist from '@expo/plist';
 
 const APP_GROUPS_KEY = 'com.apple.security.application-groups';
 
