@@ -1,8 +1,9 @@
+import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
+
 import type { TierImageRenderer } from '../../src/services/tier-image-renderer';
 
 /** Skia's modules read CanvasKit when they are evaluated, so it has to load first. */
 async function loadRenderer(): Promise<TierImageRenderer> {
-  const { LoadSkiaWeb } = await import('@shopify/react-native-skia/lib/module/web');
   await LoadSkiaWeb({ locateFile: (fileName) => `/${fileName}` });
   const { loadCanvasKitRenderer } = await import('./canvaskit-renderer');
   return loadCanvasKitRenderer();

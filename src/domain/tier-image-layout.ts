@@ -1,6 +1,6 @@
 import type { Flavor } from './flavor';
 import type { Tier } from './tier';
-import type { FlavorRow } from './tier-list';
+import { countFlavors, type FlavorRow } from './tier-list';
 
 export const TIER_IMAGE_FORMATS = ['full', 'post', 'story'] as const;
 
@@ -41,11 +41,20 @@ const HEADER_GAP = 20;
 const LABEL_WIDTH = 108;
 const GAP = 12;
 const EMPTY_ROW_HEIGHT = 76;
-const TILE_ASPECT_RATIO = 1.2;
 const ROW_WIDTH = PAGE_WIDTH - 2 * MARGIN;
 
-/** Largest tiles first. With more than 7 columns, names are too small to read on a phone. */
-const COLUMN_COUNTS = [4, 5, 6, 7];
+/**
+ * Largest tiles first. Six lines of 204 pixels fill a story, and six of 143 a post. With more than
+ * 7 columns, names are too small to read on a phone.
+ */
+const TILE_SIZES = [
+  { columnCount: 4, tileHeight: 232 },
+  { columnCount: 4, tileHeight: 204 },
+  { columnCount: 5, tileHeight: 184 },
+  { columnCount: 6, tileHeight: 156 },
+  { columnCount: 6, tileHeight: 143 },
+  { columnCount: 7, tileHeight: 133 },
+];
 
 /** Social apps cover the top and the bottom of a story with their controls. */
 const STORY_INSET = 150;
@@ -57,9 +66,9 @@ const FORMATS: Record<TierImageFormat, { maxHeight: number; inset: number }> = {
   story: { maxHeight: 1920, inset: STORY_INSET },
 };
 
-function createGrid(columnCount: number): Grid {
+function createGrid({ columnCount, tileHeight }: Omit<Grid, 'tileWidth'>): Grid {
   const tileWidth = Math.floor((ROW_WIDTH - LABEL_WIDTH - GAP) / columnCount) - GAP;
-  return { columnCount, tileWidth, tileHeight: Math.round(tileWidth * TILE_ASPECT_RATIO) };
+  return { columnCount, tileWidth, tileHeight };
 }
 
 function getRowHeight(flavorCount: number, { columnCount, tileHeight }: Grid): number {
@@ -91,7 +100,8 @@ function paginateRows(rows: readonly FlavorRow[], grid: Grid, maxHeight: number)
       }
     }
   }
-  return [...pages, page];
+  // Empty tiers alone are not worth a page of their own.
+  return pages.length > 0 && countFlavors(page) === 0 ? pages : [...pages, page];
 }
 
 /** Positions `rows` from `top` downwards, each `extraHeight` taller than its tiles require. */
@@ -126,7 +136,7 @@ export function layOutTierImage(
   const rowsTop = inset + HEADER_HEIGHT + HEADER_GAP;
   const maxRowsHeight = maxHeight - rowsTop - inset;
 
-  const { grid, pages } = COLUMN_COUNTS.map(createGrid)
+  const { grid, pages } = TILE_SIZES.map(createGrid)
     .map((grid) => ({ grid, pages: paginateRows(rows, grid, maxRowsHeight) }))
     .reduce((best, candidate) => (candidate.pages.length < best.pages.length ? candidate : best));
 

@@ -53,13 +53,23 @@ export function revokeShareLinks(
 }
 
 /** Only a tombstone counts: a link can arrive through sync before its list. */
-function revokeLinksOfDeletedLists(runtime: Runtime): void {
-  const { shareLink, storedRecords } = runtime.records.getState();
-  const slugs = [...shareLink].flatMap(([slug, { tierListId }]) => {
+function findLinksOfDeletedLists({ shareLink, storedRecords }: RecordState): string[] {
+  return [...shareLink].flatMap(([slug, { tierListId }]) => {
     const list = storedRecords.get(getRecordKey({ kind: 'tierList', id: tierListId }));
     return list && isDeleted(list) ? [slug] : [];
   });
-  revokeShareLinks(runtime, slugs);
+}
+
+async function revokeLinksOfDeletedLists(runtime: Runtime): Promise<void> {
+  const expiredSlugs = findLinksOfDeletedLists(runtime.records.getState());
+  if (expiredSlugs.length === 0) return;
+  // The deletion may have been undone on another device.
+  await runtime.sync.syncNow();
+  const slugs = findLinksOfDeletedLists(runtime.records.getState());
+  revokeShareLinks(
+    runtime,
+    slugs.filter((slug) => expiredSlugs.includes(slug)),
+  );
 }
 
 /** Revokes the links of deleted lists, after launch and after lists or links have changed. */
@@ -69,8 +79,10 @@ export function startShareLinkCleanup(runtime: Runtime): Unsubscribe {
       if (state.tierList !== previous.tierList || state.shareLink !== previous.shareLink)
         listener();
     });
-  return subscribeDebounced([{ subscribe }], CLEANUP_DELAY_MS, () =>
-    revokeLinksOfDeletedLists(runtime),
+  return subscribeDebounced(
+    [{ subscribe }],
+    CLEANUP_DELAY_MS,
+    () => void revokeLinksOfDeletedLists(runtime),
   );
 }
 

@@ -99,8 +99,8 @@ function drawTile(
       canvas,
       fonts,
       flavor.name,
-      { ...captionFrame, x: x + 4, width: width - 8 },
-      { color: colors.text, fontSize: captionHeight * 0.4, minFontSize: captionHeight * 0.33 },
+      { ...captionFrame, x: x + 5, width: width - 10 },
+      { color: colors.text, fontSize: captionHeight * 0.39, minFontSize: captionHeight * 0.3 },
     );
   });
 }

@@ -25,6 +25,7 @@ interface TextOptions {
 
 const LINE_HEIGHT = 1.12;
 const SHRINK_FACTOR = 0.92;
+const UNLIMITED_WIDTH = 100_000;
 const RIGHT_TO_LEFT_START = /^\P{L}*[\u0590-\u08ff]/u;
 
 /** Draws `text` in bold, centered vertically in `frame`. */
@@ -37,13 +38,13 @@ export function drawText(
 ): void {
   const singleLineText = text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
 
-  function layOutParagraph(size: number, truncation?: { maxLines: number; ellipsis: string }) {
+  function buildParagraph(size: number, truncation?: { maxLines: number; ellipsis: string }) {
     const paragraphStyle = {
       ...truncation,
       textAlign: align,
       textDirection: RIGHT_TO_LEFT_START.test(text) ? TextDirection.RTL : TextDirection.LTR,
     };
-    const paragraph = Skia.ParagraphBuilder.Make(paragraphStyle, fonts.provider)
+    return Skia.ParagraphBuilder.Make(paragraphStyle, fonts.provider)
       .pushStyle({
         color: Skia.Color(color),
         fontFamilies: fonts.families,
@@ -54,18 +55,21 @@ export function drawText(
       })
       .addText(singleLineText)
       .build();
-    paragraph.layout(frame.width);
-    return paragraph;
   }
 
   function fitParagraph() {
     for (let size = fontSize; size > minFontSize; size *= SHRINK_FACTOR) {
-      const paragraph = layOutParagraph(size);
-      const hasBrokenWord = paragraph.getMinIntrinsicWidth() >= frame.width;
-      if (!hasBrokenWord && paragraph.getHeight() <= frame.height) return paragraph;
+      const paragraph = buildParagraph(size);
+      // Skia reports the width of the longest word only while no word is broken.
+      paragraph.layout(UNLIMITED_WIDTH);
+      if (paragraph.getMinIntrinsicWidth() > frame.width) continue;
+      paragraph.layout(frame.width);
+      if (paragraph.getHeight() <= frame.height) return paragraph;
     }
     const maxLines = Math.max(1, Math.floor(frame.height / (minFontSize * LINE_HEIGHT)));
-    return layOutParagraph(minFontSize, { maxLines, ellipsis: '…' });
+    const paragraph = buildParagraph(minFontSize, { maxLines, ellipsis: '…' });
+    paragraph.layout(frame.width);
+    return paragraph;
   }
 
   const paragraph = fitParagraph();

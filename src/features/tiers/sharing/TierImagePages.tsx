@@ -1,53 +1,19 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
+import { MissingArtworkNotice } from './MissingArtworkNotice';
+import { Pager } from './Pager';
 import { TierImagePreview } from './TierImagePreview';
 import type { ResolvedList } from './use-resolved-list';
 import { useTierImage } from './use-tier-image';
-import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
-import { IconButton } from '../../../components/IconButton';
 import { BottomBar } from '../../../components/Screen';
 import { ScrollContent } from '../../../components/ScrollContent';
-import { useAnnouncement } from '../../../components/use-announcement';
 import { layOutTierImage, type TierImageFormat } from '../../../domain/tier-image-layout';
 import { useRuntime } from '../../../store/hooks';
 import { trackEvent } from '../../../store/usage-events';
-import { SPACING } from '../../../theme/tokens';
-
-interface PagerProps {
-  pageIndex: number;
-  pageCount: number;
-  onChange: (pageIndex: number) => void;
-}
-
-function Pager({ pageIndex, pageCount, onChange }: PagerProps) {
-  const { t } = useTranslation();
-  const label = t('tierSharing.image.page', { page: pageIndex + 1, pageCount });
-  useAnnouncement(label);
-  return (
-    <View style={styles.pager}>
-      <IconButton
-        icon="chevron-left"
-        label={t('tierSharing.image.previous')}
-        disabled={pageIndex === 0}
-        onPress={() => onChange(pageIndex - 1)}
-      />
-      <AppText variant="label" maxFontSizeMultiplier={1.5}>
-        {label}
-      </AppText>
-      <IconButton
-        icon="chevron-right"
-        label={t('tierSharing.image.next')}
-        disabled={pageIndex === pageCount - 1}
-        onPress={() => onChange(pageIndex + 1)}
-      />
-    </View>
-  );
-}
 
 /** Previews and shares the pages of `list`, one at a time. */
 export function TierImagePages({ list, format }: { list: ResolvedList; format: TierImageFormat }) {
@@ -64,7 +30,12 @@ export function TierImagePages({ list, format }: { list: ResolvedList; format: T
 
   const summary = t('tierSharing.ranked', { count: list.flavorCount });
   const subtitle = isPaginated ? `${summary} · ${pageNumber}/${pages.length}` : summary;
-  const { data: image, isError, refetch } = useTierImage({ title: list.name, subtitle, page });
+  const {
+    data: image,
+    isError,
+    isFetching,
+    refetch,
+  } = useTierImage({ title: list.name, subtitle, page });
 
   const sharing = useMutation({
     mutationFn: (content: Uint8Array) =>
@@ -80,6 +51,9 @@ export function TierImagePages({ list, format }: { list: ResolvedList; format: T
 
   return (
     <>
+      {image?.isArtworkMissing && (
+        <MissingArtworkNotice isRetrying={isFetching} onRetry={() => void refetch()} />
+      )}
       {isError ? (
         <ScrollContent>
           <EmptyState
@@ -118,7 +92,3 @@ export function TierImagePages({ list, format }: { list: ResolvedList; format: T
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  pager: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.md },
-});

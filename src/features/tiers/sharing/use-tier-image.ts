@@ -6,7 +6,7 @@ import type { TierImageContent } from '../../../services/tier-image-renderer';
 import { useServices } from '../../../store/hooks';
 
 /** On a connection that stalls, an uncached picture must not hold up the export. */
-export const PICTURE_TIMEOUT_MS = 8_000;
+export const PICTURE_TIMEOUT_MS = 15_000;
 
 type PageContent = Omit<TierImageContent, 'pictures'>;
 
@@ -17,16 +17,17 @@ async function readPicture({ api, images, photos }: Services, flavor: Flavor) {
 }
 
 async function renderTierImage(services: Services, content: PageContent) {
+  const flavors = content.page.rows.flatMap((row) => row.tiles.map((tile) => tile.flavor));
   const timeout = new Promise<null>((resolve) => setTimeout(resolve, PICTURE_TIMEOUT_MS, null));
-  const pictures = await Promise.all(
-    content.page.rows
-      .flatMap((row) => row.tiles)
-      .map(async ({ flavor }) => {
-        const picture = readPicture(services, flavor).catch(() => null);
-        return [flavor.id, await Promise.race([picture, timeout])] as const;
-      }),
-  );
-  return services.tierImageRenderer.renderPage({ ...content, pictures: new Map(pictures) });
+  const entries = flavors.map(async (flavor) => {
+    const picture = readPicture(services, flavor).catch(() => null);
+    return [flavor.id, await Promise.race([picture, timeout])] as const;
+  });
+  const pictures = new Map(await Promise.all(entries));
+  return {
+    ...(await services.tierImageRenderer.renderPage({ ...content, pictures })),
+    isArtworkMissing: flavors.some((flavor) => !flavor.isCustom && !pictures.get(flavor.id)),
+  };
 }
 
 /** Renders one page. Only the visible page stays in memory. */
