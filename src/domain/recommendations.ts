@@ -1,7 +1,6 @@
 import { compareByName, type Flavor } from './flavor';
 import { getFlavorState, hasStatus, type FlavorStates } from './flavor-state';
 import { calculateScore, type Rating } from './rating';
-import { selectTop } from './select-top';
 
 export const MIN_RATING_COUNT = 3;
 
@@ -45,19 +44,21 @@ function selectSuggestions(
   states: FlavorStates,
   getRelevance: (flavor: Flavor) => number,
 ): Flavor[] {
-  const candidates: { flavor: Flavor; relevance: number }[] = [];
-  for (const flavor of flavors) {
-    if (!flavor.active || flavor.isCustom) continue;
+  const top: { flavor: Flavor; relevance: number }[] = [];
+  // Rises once `top` is full, so that most flavors cost one comparison and are never sorted.
+  let minRelevance = Number.MIN_VALUE;
+  flavors.forEach((flavor) => {
     const relevance = getRelevance(flavor);
-    if (relevance > 0 && !hasStatus(getFlavorState(states, flavor.id), 'tried')) {
-      candidates.push({ flavor, relevance });
-    }
-  }
-  return selectTop(
-    candidates,
-    MAX_SUGGESTIONS,
-    (left, right) => right.relevance - left.relevance || compareByName(left.flavor, right.flavor),
-  ).map(({ flavor }) => flavor);
+    if (relevance < minRelevance || !flavor.active || flavor.isCustom) return;
+    if (hasStatus(getFlavorState(states, flavor.id), 'tried')) return;
+    const index = top.findIndex(
+      (other) => (other.relevance - relevance || compareByName(flavor, other.flavor)) < 0,
+    );
+    top.splice(index === -1 ? top.length : index, 0, { flavor, relevance });
+    top.splice(MAX_SUGGESTIONS);
+    minRelevance = top[MAX_SUGGESTIONS - 1]?.relevance ?? minRelevance;
+  });
+  return top.map(({ flavor }) => flavor);
 }
 
 /** Ranks by the sum of tag weights. The reason is the flavor's tag with the highest weight. */

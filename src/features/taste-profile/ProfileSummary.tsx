@@ -71,7 +71,7 @@ export function ProfileSummary({ likedTags, figures }: ProfileSummaryProps) {
             accessible
             role="img"
             aria-label={`${label}: ${value}`}
-            style={styles.figure}
+            style={[styles.figure, !isLargeText && styles.column]}
           >
             <AppText variant="title">{value}</AppText>
             <AppText variant="caption" color="secondaryText" isCentered>
@@ -108,5 +108,6 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.raised,
   },
   figureRow: { flexDirection: 'row' },
-  figure: { flexGrow: 1, flexBasis: 'auto', flexShrink: 1, alignItems: 'center' },
+  figure: { alignItems: 'center' },
+  column: { flex: 1 },
 }));

@@ -17,7 +17,7 @@ import { useColors } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
 
 const COLLAPSED_BRAND_COUNT = 5;
-/** The share of the window's width that one ring needs, with its label and the page's padding. */
+/** The window width per column of rings, the page's padding included. */
 const RING_COLUMN_WIDTH = 96;
 
 export function CategoryProgress() {

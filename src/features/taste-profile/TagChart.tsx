@@ -11,10 +11,10 @@ import { useFlavorIndex } from '../../store/hooks';
 
 function TagBar({ tagId, points, maxPoints }: TagPreference & { maxPoints: number }) {
   const { t } = useTranslation();
-  const { formatScore } = useFormatter();
+  const { formatNumber } = useFormatter();
   const color = useTagColor(tagId);
   const name = capitalize(getTagLabel(useFlavorIndex().tagsById, tagId, useLanguage()));
-  const value = (points > 0 ? '+' : '−') + formatScore(Math.abs(points));
+  const value = (points > 0 ? '+' : '−') + formatNumber(Math.abs(points));
   return (
     <BarRow
       name={name}
