@@ -24,9 +24,6 @@ interface CatalogListProps {
   emptyState: ReactElement;
 }
 
-/** Keyed by position, a new query updates the mounted cells instead of moving them. */
-const getPositionKey = (_: Flavor, index: number) => String(index);
-
 export function CatalogList({
   flavors,
   view,
@@ -40,6 +37,7 @@ export function CatalogList({
   const { width, height, fontScale } = useWindowDimensions();
   const listRef = useRef<FlashListRef<Flavor>>(null);
   const [isPulled, setIsPulled] = useState(false);
+  const [draggedCriteriaKey, setDraggedCriteriaKey] = useState<string | null>(null);
   const cardColumnCount = Math.max(1, Math.floor(width / (MIN_CARD_WIDTH * fontScale)));
   const columnCount = view === 'cards' ? cardColumnCount : 1;
 
@@ -73,7 +71,10 @@ export function CatalogList({
       ref={listRef}
       data={flavors}
       numColumns={columnCount}
-      keyExtractor={getPositionKey}
+      keyExtractor={(flavor) => flavor.id}
+      // Launch and typing render only what is visible; scrolling adds the default buffer.
+      drawDistance={draggedCriteriaKey === criteriaKey ? undefined : 0}
+      onScrollBeginDrag={() => setDraggedCriteriaKey(criteriaKey)}
       renderItem={renderFlavor}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"

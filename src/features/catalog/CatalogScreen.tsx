@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -42,7 +42,7 @@ export function CatalogScreen() {
   const [filters, setFilters] = useState(NO_FILTERS);
   const [sort, setSort] = useDeviceValue(CATALOG_SORT);
   const [view, setView] = useDeviceValue(CATALOG_VIEW);
-  const query = useDeferredValue(typedQuery.trim());
+  const query = typedQuery.trim();
   const { results, hasHiddenMatches } = useCatalogResults(query, filters, sort);
   const hasResults = results.length > 0;
   const countLabel = t('common.flavorCount', { count: results.length });
