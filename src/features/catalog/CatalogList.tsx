@@ -12,6 +12,7 @@ import { useRuntime } from '../../store/hooks';
 import { SPACING } from '../../theme/tokens';
 
 const MIN_CARD_WIDTH = 160;
+const SCROLL_DRAW_DISTANCE = 250;
 const EMPTY_STATE_HEIGHT_RATIO = 0.6;
 
 interface CatalogListProps {
@@ -37,7 +38,7 @@ export function CatalogList({
   const { width, height, fontScale } = useWindowDimensions();
   const listRef = useRef<FlashListRef<Flavor>>(null);
   const [isPulled, setIsPulled] = useState(false);
-  const [draggedCriteriaKey, setDraggedCriteriaKey] = useState<string | null>(null);
+  const [isScrolled, setIsScrolled] = useState(false);
   const cardColumnCount = Math.max(1, Math.floor(width / (MIN_CARD_WIDTH * fontScale)));
   const columnCount = view === 'cards' ? cardColumnCount : 1;
 
@@ -72,9 +73,9 @@ export function CatalogList({
       data={flavors}
       numColumns={columnCount}
       keyExtractor={(flavor) => flavor.id}
-      // Launch and typing render only what is visible; scrolling adds the default buffer.
-      drawDistance={draggedCriteriaKey === criteriaKey ? undefined : 0}
-      onScrollBeginDrag={() => setDraggedCriteriaKey(criteriaKey)}
+      // Launch and typing render only what is visible; scrolling adds a buffer.
+      drawDistance={isScrolled ? SCROLL_DRAW_DISTANCE : 0}
+      onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
       renderItem={renderFlavor}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
