@@ -1,22 +1,19 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { Icon } from '../../components/Icon';
 import { Sheet } from '../../components/Sheet';
 import { TIER_GAP, TierRow } from '../../components/TierRow';
 import { TierTile } from '../../components/TierTile';
-import { useAnnouncement } from '../../components/use-announcement';
 import { VersionChoice } from '../../components/VersionChoice';
 import { getDistinctVersions } from '../../domain/records/merge';
 import type { TierList } from '../../domain/records/record-kinds';
+import type { FieldVersion } from '../../domain/records/stored-record';
 import { getDifferingRows } from '../../domain/tier-differences';
 import { useFlavorIndex, useRuntime } from '../../store/hooks';
 import { useFieldVersions } from '../../store/sync/use-sync';
-import { createStyles } from '../../theme/theme';
-import { RADIUS, SPACING } from '../../theme/tokens';
+import { SPACING } from '../../theme/tokens';
 
 type Rows = TierList['rows'];
 
@@ -25,7 +22,6 @@ const TILE_SIZE = 58;
 function RowsPreview({ rows }: { rows: Rows }) {
   const { t } = useTranslation();
   const { flavorsById } = useFlavorIndex();
-  const styles = useStyles();
   if (rows.length === 0)
     return <AppText variant="secondary">{t('sync.conflict.unplaced')}</AppText>;
   return (
@@ -45,62 +41,41 @@ function RowsPreview({ rows }: { rows: Rows }) {
   );
 }
 
-/** A notice, while the list has concurrent versions, that opens them side by side. */
+/** Asks which rows to keep. Closing the sheet postpones the question until the next visit. */
 export function TierConflict({ tierListId }: { tierListId: string }) {
   const { t } = useTranslation();
   const { records } = useRuntime();
-  const styles = useStyles();
-  const versions = getDistinctVersions(useFieldVersions('tierList', tierListId));
-  const [isComparing, setIsComparing] = useState(false);
-  useAnnouncement(versions.length > 1 ? t('sync.conflict.listTitle') : undefined);
-  if (versions.length <= 1) return null;
+  const storedVersions = useFieldVersions('tierList', tierListId);
+  const [dismissedVersions, setDismissedVersions] = useState<FieldVersion[] | null>(null);
+  const versions = getDistinctVersions(storedVersions);
+  if (versions.length <= 1 || storedVersions === dismissedVersions) return null;
 
   const differingRows = getDifferingRows(versions.map((version) => version.value as Rows));
-
-  function keepRows(rows: Rows) {
-    setIsComparing(false);
+  const keepRows = (rows: Rows) =>
     records.write([{ kind: 'tierList', id: tierListId, values: { rows } }]);
-  }
 
   return (
-    <View style={styles.notice}>
-      <Icon name="call-split" size={20} color="onWarning" />
-      <AppText variant="badge" color="onWarning" maxFontSizeMultiplier={1.5} style={styles.message}>
-        {t('sync.conflict.listTitle')}
-      </AppText>
-      <Button isCompact label={t('sync.conflict.compare')} onPress={() => setIsComparing(true)} />
-      {isComparing && (
-        <Sheet title={t('sync.conflict.question')} onClose={() => setIsComparing(false)}>
-          <View style={styles.choices}>
-            <AppText variant="secondary">{t('sync.conflict.differences')}</AppText>
-            {versions.map((version, index) => (
-              <VersionChoice
-                key={version.replicaId}
-                version={version}
-                onKeep={() => keepRows(version.value as Rows)}
-              >
-                <RowsPreview rows={differingRows[index] ?? []} />
-              </VersionChoice>
-            ))}
-          </View>
-        </Sheet>
-      )}
-    </View>
+    <Sheet
+      title={t('sync.conflict.listTitle')}
+      onClose={() => setDismissedVersions(storedVersions)}
+    >
+      <View style={styles.choices}>
+        <AppText color="secondaryText">
+          {t('sync.conflict.question')} {t('sync.conflict.differences')}
+        </AppText>
+        {versions.map((version, index) => (
+          <VersionChoice
+            key={version.replicaId}
+            version={version}
+            onKeep={() => keepRows(version.value as Rows)}
+          >
+            <RowsPreview rows={differingRows[index] ?? []} />
+          </VersionChoice>
+        ))}
+        <AppText variant="secondary">{t('sync.conflict.postponed')}</AppText>
+      </View>
+    </Sheet>
   );
 }
 
-const useStyles = createStyles((colors) => ({
-  notice: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    padding: SPACING.sm,
-    paddingLeft: SPACING.md,
-    borderRadius: RADIUS.card,
-    backgroundColor: colors.warning,
-  },
-  message: { flex: 1, minWidth: 120 },
-  choices: { gap: SPACING.md },
-  rows: { gap: TIER_GAP },
-}));
+const styles = StyleSheet.create({ choices: { gap: SPACING.md }, rows: { gap: TIER_GAP } });
