@@ -1,12 +1,8 @@
 import { buildFlavor } from './builders';
+import { buildCreation, buildRows } from './devices';
 import { TIERS } from '../src/domain/tier';
 
-export const LIST_ID = 'list-1';
-
-/** All six rows, from flavor ids by tier. */
-export function buildRows(idsByTier) {
-  return TIERS.map((tier) => ({ tier, flavorIds: idsByTier[tier] ?? [] }));
-}
+export const LIST_ID = 'list';
 
 /** All six rows with invented flavors, from their number by tier. */
 export function buildFlavorRows(countsByTier) {
@@ -20,14 +16,5 @@ export function buildFlavorRows(countsByTier) {
 
 /** A `RecordChange` that writes the list `LIST_ID`, named Summer. */
 export function buildListChange(idsByTier = { S: ['monster-mango-loco'], B: ['lipton-peach'] }) {
-  return { kind: 'tierList', id: LIST_ID, values: { name: 'Summer', rows: buildRows(idsByTier) } };
-}
-
-export function buildLinkChange(slug, tierListId = LIST_ID) {
-  const values = { tierListId, url: `/t/${slug}`, deleteToken: `token-${slug}`, contentHash: '' };
-  return { kind: 'shareLink', id: slug, values };
-}
-
-export function buildCustomFlavorChange(id, values = {}) {
-  return { kind: 'customFlavor', id, values: { name: 'Yuzu', brand: 'Homemade', ...values } };
+  return buildCreation('tierList', LIST_ID, { name: 'Summer', rows: buildRows(idsByTier) });
 }

@@ -1,3 +1,4 @@
+import { dismissCardUnlocks } from '../support/cards';
 import { expect } from '../support/fixtures';
 import { captureState } from '../support/screenshots';
 import {
@@ -10,6 +11,7 @@ import {
 const DEMO = { demo: 'collection' };
 
 async function openExport({ page, openApp, t }, format, demo = 'collection') {
+  await dismissCardUnlocks(page);
   await openApp('/tiers/demo-1/export', { demo });
   await page.getByRole('radio', { name: t(`tierSharing.image.format.${format}`) }).click();
   const name = t('tierSharing.image.preview', { name: 'Summer 2027' });
@@ -22,12 +24,14 @@ captureState('tier-export-paginated', (fixtures) => openExport(fixtures, 'post',
 
 captureState('tier-export-rendering', async ({ page, openApp }) => {
   await page.route('**/canvaskit.wasm', () => {});
+  await dismissCardUnlocks(page);
   await openApp('/tiers/demo-1/export', DEMO);
   await expect(page.getByRole('progressbar')).toBeVisible();
 });
 
 captureState('tier-export-failed', async ({ page, openApp, t }) => {
   await page.route('**/*Inter-ExtraBold*', (route) => route.fulfill({ body: '' }));
+  await dismissCardUnlocks(page);
   await openApp('/tiers/demo-1/export', DEMO);
   await expect(page.getByText(t('tierSharing.image.failedTitle'))).toBeVisible();
 });
@@ -38,6 +42,7 @@ captureState('tier-export-deleted', async ({ page, openApp, t }) => {
 });
 
 captureState('tier-share-notice', async ({ page, openApp, t }) => {
+  await dismissCardUnlocks(page);
   await openApp('/tiers/demo-1', DEMO);
   await openShareSheet(page, t);
   await getShareOption(page, t('tierSharing.link.action')).click();
@@ -45,6 +50,7 @@ captureState('tier-share-notice', async ({ page, openApp, t }) => {
 });
 
 captureState('tier-share-sheet', async ({ page, openApp, t }) => {
+  await dismissCardUnlocks(page);
   await openApp('/tiers/demo-1', DEMO);
   await (await shareFirstLink(page, t)).close();
   await openShareSheet(page, t);
@@ -53,6 +59,7 @@ captureState('tier-share-sheet', async ({ page, openApp, t }) => {
 
 captureState('tier-share-failed', async ({ page, server, openApp, t }) => {
   await page.route(`${server.url}/tierlists`, (route) => route.abort());
+  await dismissCardUnlocks(page);
   await openApp('/tiers/demo-1', DEMO);
   await openShareSheet(page, t);
   await getShareOption(page, t('tierSharing.link.action')).click();
@@ -76,6 +83,7 @@ captureState('shared-list', async ({ page, server, openApp }) => {
     ],
     customFlavors: [{ id: 'custom-1', name: 'Yuzu Import', brand: 'Monster' }],
   });
+  await dismissCardUnlocks(page);
   await openApp(`/t/${slug}`, { demo: 'collector' });
   await expect(page.getByRole('button', { name: /^Mango Loco/ })).toBeVisible();
 });

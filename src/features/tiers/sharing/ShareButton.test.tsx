@@ -1,14 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildLargeCatalog } from '../../../../test/catalogs';
+import { buildLinkChange, buildRows } from '../../../../test/devices';
 import { createFakeServices } from '../../../../test/fakes/services';
 import { advanceTime, renderApp } from '../../../../test/render';
-import {
-  buildLinkChange,
-  buildListChange,
-  buildRows,
-  LIST_ID,
-} from '../../../../test/tier-sharing';
+import { buildListChange, LIST_ID } from '../../../../test/tier-sharing';
 
 const NOTICE = 'Anyone with the link can see this list';
 const FAILURE = "Couldn't create link, try again";

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildCatalogFlavor, buildRatingChange } from '../../../../test/builders';
+import { buildRows } from '../../../../test/devices';
 import { createFakeServices } from '../../../../test/fakes/services';
 import { advanceTime, renderApp } from '../../../../test/render';
-import { buildListChange, buildRows } from '../../../../test/tier-sharing';
+import { buildListChange } from '../../../../test/tier-sharing';
 import { MAX_TIER_LISTS, resolveRows } from '../../../domain/tier-list';
 import { ApiError } from '../../../services/api/api';
 
@@ -57,7 +58,7 @@ test('Save a copy at the list limit explains it and saves nothing', async () => 
   const { user, runtime } = await openLink({ changes });
   const { storedRecords } = runtime.records.getState();
   await pressButton(user, 'Save a copy');
-  expect(screen.getByText('You already have 20 lists')).toBeOnTheScreen();
+  expect(screen.getByText('No room for another list')).toBeOnTheScreen();
   expect(runtime.records.getState().storedRecords).toBe(storedRecords);
 });
 

@@ -40,7 +40,7 @@ function RemovedState() {
       message={t('tierSharing.viewer.removedMessage')}
     >
       <Button
-        label={t('tierSharing.viewer.showOwnLists')}
+        label={t('tiers.showLists')}
         onPress={() => navigation.popTo('Tabs', { screen: 'Tiers' })}
       />
     </EmptyState>

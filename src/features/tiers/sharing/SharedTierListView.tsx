@@ -6,11 +6,11 @@ import { SharedTile } from './SharedTile';
 import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
-import { Dialog } from '../../../components/Dialog';
 import { BottomBar } from '../../../components/Screen';
 import { ScrollContent } from '../../../components/ScrollContent';
+import { TierListLimitDialog } from '../../../components/TierListLimitDialog';
 import { TIER_GAP, TierRow } from '../../../components/TierRow';
-import { countFlavors, MAX_TIER_LISTS, resolveRows } from '../../../domain/tier-list';
+import { countFlavors, resolveRows } from '../../../domain/tier-list';
 import { resolveSnapshot } from '../../../domain/tier-snapshot';
 import { useFormatter } from '../../../i18n/hooks';
 import { useAppNavigation } from '../../../navigation/routes';
@@ -85,14 +85,7 @@ export function SharedTierListView({ list }: { list: SharedTierList }) {
       <BottomBar>
         <Button icon="content-copy" label={t('tierSharing.viewer.saveCopy')} onPress={saveCopy} />
       </BottomBar>
-      {isLimitShown && (
-        <Dialog
-          title={t('tierSharing.viewer.limitTitle', { limit: MAX_TIER_LISTS })}
-          message={t('tierSharing.viewer.limitMessage')}
-          onClose={() => setIsLimitShown(false)}
-          actions={[{ label: t('common.close'), onPress: () => setIsLimitShown(false) }]}
-        />
-      )}
+      {isLimitShown && <TierListLimitDialog onClose={() => setIsLimitShown(false)} />}
     </>
   );
 }

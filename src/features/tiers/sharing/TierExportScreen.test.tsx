@@ -2,9 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import { PICTURE_TIMEOUT_MS } from './use-tier-image';
 import { buildStarterCatalog } from '../../../../test/catalogs';
+import { buildCreation } from '../../../../test/devices';
 import { createFakeServices } from '../../../../test/fakes/services';
 import { advanceTime, renderApp } from '../../../../test/render';
-import { buildCustomFlavorChange, buildListChange, LIST_ID } from '../../../../test/tier-sharing';
+import { buildListChange, LIST_ID } from '../../../../test/tier-sharing';
 
 async function openExport({ services = createFakeServices(), changes = [buildListChange()] } = {}) {
   const app = await renderApp({ path: `tiers/${LIST_ID}/export`, services, changes });
@@ -53,7 +54,7 @@ test('uses the artwork of a catalog flavor and the photo of a custom flavor', as
   services.images.readImage.mockImplementation(async (url) => url);
   services.photos.files.set('yuzu.jpg', 'photo');
   const changes = [
-    buildCustomFlavorChange('yuzu', { photoFileNames: ['yuzu.jpg'] }),
+    buildCreation('customFlavor', 'yuzu', { photoFileNames: ['yuzu.jpg'] }),
     buildListChange({ S: ['lipton-peach', 'yuzu'] }),
   ];
   await openExport({ services, changes });

@@ -30,7 +30,7 @@ export function TierExportScreen({ route }: ScreenProps<'TierExport'>) {
           <EmptyState
             illustration="medal"
             title={t('tierSharing.image.emptyTitle')}
-            message={t(list ? 'tierSharing.emptyHint' : 'tierSharing.image.deletedMessage')}
+            message={t(list ? 'tierSharing.emptyHint' : 'tiers.missingMessage')}
           >
             <Button label={t('common.back')} onPress={navigation.goBack} />
           </EmptyState>
