@@ -6,12 +6,13 @@ import nativeTexts from './native-texts.json';
 /** The minimum that Android allows, so the flavor of the day changes soon after midnight. */
 const DAILY_UPDATE_PERIOD_MS = 30 * 60 * 1000;
 
-function defineWidget(name: string, options: Partial<Widget> = {}): Widget {
+function defineWidget(name: string, illustration: string, options: Partial<Widget> = {}): Widget {
   return {
     name,
     label: `@string/widget_${name.toLowerCase()}_label`,
     // With any description, the library refers to @string/widget_<name>_description.
     description: name,
+    previewImage: `./assets/illustrations/${illustration}.png`,
     minWidth: '110dp',
     minHeight: '110dp',
     targetCellWidth: 2,
@@ -22,9 +23,9 @@ function defineWidget(name: string, options: Partial<Widget> = {}): Widget {
 }
 
 const WIDGETS = [
-  defineWidget('FlavorOfTheDay', { updatePeriodMillis: DAILY_UPDATE_PERIOD_MS }),
-  defineWidget('Progress'),
-  defineWidget('Wishlist', { minWidth: '180dp', targetCellWidth: 4 }),
+  defineWidget('FlavorOfTheDay', 'heart', { updatePeriodMillis: DAILY_UPDATE_PERIOD_MS }),
+  defineWidget('Progress', 'trophy'),
+  defineWidget('Wishlist', 'bookmark', { minWidth: '180dp', targetCellWidth: 4 }),
 ];
 
 /** `locales` in app.config.ts writes only translations. Other languages need these defaults. */

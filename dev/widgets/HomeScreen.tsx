@@ -29,7 +29,7 @@ export function showHomeScreen(
   readThumbnail: WidgetContext['readThumbnail'],
 ) {
   const scheme = matchMedia('(prefers-color-scheme: dark)').matches ? 'dark' : 'light';
-  const context = { epochDay: getEpochDay(Date.now()), readThumbnail };
+  const context = { fontScale: 1, epochDay: getEpochDay(Date.now()), readThumbnail };
   root ??= createRoot(document.body.appendChild(document.createElement('div')));
   root.render(
     <section

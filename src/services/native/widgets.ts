@@ -1,6 +1,7 @@
 import { ExtensionStorage } from '@bacons/apple-targets';
 import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { PixelRatio } from 'react-native';
 import {
   requestWidgetUpdate,
   type WidgetInfo,
@@ -57,8 +58,7 @@ function readThumbnail(name: string) {
 async function renderStoredWidget({ widgetName, width, height }: WidgetInfo) {
   const json = await createTextFileStore(getSharedDirectory()).getItem(SNAPSHOT_FILE_NAME);
   const snapshot = json === null ? null : (JSON.parse(json) as WidgetSnapshot);
-  const epochDay = getEpochDay(Date.now());
-  return renderAndroidWidget(widgetName, snapshot, { width, height, epochDay, readThumbnail });
+  return renderAndroidWidget(widgetName, snapshot, { width, height, fontScale: PixelRatio.getFontScale(), epochDay: getEpochDay(Date.now()), readThumbnail });
 }
 
 /** Android calls this when a widget is added, resized or due, also while the app is closed. */

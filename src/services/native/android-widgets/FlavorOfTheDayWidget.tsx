@@ -6,6 +6,7 @@ import {
   EmptyWidget,
   FlavorThumbnail,
   getFlavorColor,
+  isCompact,
   WIDGET_PADDING,
   WidgetCard,
   WidgetText,
@@ -14,8 +15,7 @@ import {
 import heartIllustration from '../../../../assets/illustrations/heart.png';
 import { findDailyFlavor } from '../../../domain/widget-snapshot';
 
-/** The title and the name, in dp. */
-const TEXT_HEIGHT = 36;
+const LINE_HEIGHT = 18;
 
 export function FlavorOfTheDayWidget({ snapshot, context }: WidgetProps) {
   const { title, emptyText, emptyUrl, entries } = snapshot.flavorOfTheDay;
@@ -32,7 +32,9 @@ export function FlavorOfTheDayWidget({ snapshot, context }: WidgetProps) {
     );
   }
 
-  const pictureSize = Math.min(context.width, context.height - TEXT_HEIGHT) - 2 * WIDGET_PADDING;
+  const hasTitle = !isCompact(context);
+  const textHeight = (hasTitle ? 2 : 1) * LINE_HEIGHT * context.fontScale;
+  const pictureSize = Math.min(context.width, context.height - textHeight) - 2 * WIDGET_PADDING;
   return (
     <WidgetCard
       context={context}
@@ -40,7 +42,7 @@ export function FlavorOfTheDayWidget({ snapshot, context }: WidgetProps) {
       accessibilityLabel={`${title}: ${flavor.name}, ${flavor.detail}`}
       style={{ backgroundColor: getFlavorColor(context, flavor) }}
     >
-      <WidgetText context={context} text={title} variant="caption" color="secondaryText" />
+      {hasTitle && <WidgetText context={context} text={title} variant="caption" color="secondaryText" />}
       <FlexWidget
         style={{
           flex: 1,
@@ -52,7 +54,7 @@ export function FlavorOfTheDayWidget({ snapshot, context }: WidgetProps) {
       >
         <FlavorThumbnail context={context} flavor={flavor} size={Math.max(pictureSize, 1)} />
       </FlexWidget>
-      <WidgetText context={context} text={flavor.name} variant="item" />
+      <WidgetText context={context} text={flavor.name} variant={hasTitle ? 'item' : 'caption'} />
     </WidgetCard>
   );
 }

@@ -5,6 +5,7 @@ import { FlexWidget, OverlapWidget, SvgWidget } from 'react-native-android-widge
 import {
   EmptyWidget,
   getColor,
+  isCompact,
   WIDGET_PADDING,
   WidgetCard,
   WidgetText,
@@ -26,7 +27,7 @@ function createRingSvg(context: WidgetContext, fraction: number): string {
 }
 
 export function ProgressWidget({ snapshot, context }: WidgetProps) {
-  const { title, emptyText, url, fraction, countText, caption, summary } = snapshot.progress;
+  const { title, emptyText, url, fraction, countText, caption, shortCaption, summary } = snapshot.progress;
   if (fraction === 0) {
     return (
       <EmptyWidget
@@ -61,11 +62,11 @@ export function ProgressWidget({ snapshot, context }: WidgetProps) {
           <WidgetText
             context={context}
             text={countText}
-            variant={diameter < 110 ? 'heading' : 'title'}
+            variant={isCompact(context) ? 'heading' : 'title'} allowFontScaling={false}
           />
           <WidgetText
             context={context}
-            text={caption}
+            text={isCompact(context) ? shortCaption : caption} allowFontScaling={false}
             variant="caption"
             color="secondaryText"
             maxLines={2}

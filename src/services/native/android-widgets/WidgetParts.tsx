@@ -27,12 +27,15 @@ import {
 export const WIDGET_PADDING = 14;
 const WIDGET_RADIUS = 24;
 const ILLUSTRATION_SIZE = 48;
+const COMPACT_SIZE = 130;
 
 export interface WidgetContext {
   scheme: ColorScheme;
   /** The widget's size in dp. */
   width: number;
   height: number;
+  /** The system's text size, as a factor. */
+  fontScale: number;
   epochDay: number;
   readThumbnail(name: string): ImageWidgetSource | null;
 }
@@ -40,6 +43,10 @@ export interface WidgetContext {
 export interface WidgetProps {
   snapshot: WidgetSnapshot;
   context: WidgetContext;
+}
+
+export function isCompact({ width, height }: WidgetContext): boolean {
+  return Math.min(width, height) < COMPACT_SIZE;
 }
 
 export function getColor({ scheme }: WidgetContext, name: ColorName) {
@@ -87,17 +94,19 @@ interface WidgetTextProps {
   variant: keyof typeof TYPOGRAPHY;
   color?: ColorName;
   maxLines?: number;
+  allowFontScaling?: boolean;
   style?: TextWidgetStyle;
 }
 
 export function WidgetText(props: WidgetTextProps) {
-  const { context, text, variant, color = 'text', maxLines = 1, style } = props;
+  const { context, text, variant, color = 'text', maxLines = 1, allowFontScaling, style } = props;
   const { fontSize, fontWeight } = TYPOGRAPHY[variant];
   return (
     <TextWidget
       text={text}
       maxLines={maxLines}
       truncate="END"
+      allowFontScaling={allowFontScaling}
       style={{ fontSize, fontWeight, color: getColor(context, color), ...style }}
     />
   );
@@ -117,6 +126,7 @@ export function FlavorThumbnail({ context, flavor, size }: FlavorThumbnailProps)
       text={flavor.initials}
       variant="title"
       color="secondaryText"
+      allowFontScaling={false}
       style={{ fontSize: Math.round(size * 0.36) }}
     />
   ) : (
@@ -145,7 +155,7 @@ export function EmptyWidget({ context, url, illustration, title, message }: Empt
       <WidgetText
         context={context}
         text={title}
-        variant="badge"
+        variant={isCompact(context) ? 'caption' : 'badge'}
         style={{ marginTop: SPACING.sm }}
       />
       {message !== undefined && (

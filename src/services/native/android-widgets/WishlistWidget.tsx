@@ -36,9 +36,11 @@ interface WishlistItemProps {
 }
 
 function WishlistItem({ context, flavor, width }: WishlistItemProps) {
-  const availableHeight = context.height - 2 * WIDGET_PADDING - HEADER_HEIGHT - SPACING.xs;
-  const nameLineCount = availableHeight >= MIN_COLUMN_WIDTH + 2 * NAME_LINE_HEIGHT ? 2 : 1;
-  const tileHeight = Math.max(availableHeight - nameLineCount * NAME_LINE_HEIGHT, 1);
+  const headerHeight = HEADER_HEIGHT * context.fontScale;
+  const lineHeight = NAME_LINE_HEIGHT * context.fontScale;
+  const availableHeight = context.height - 2 * WIDGET_PADDING - headerHeight - SPACING.xs;
+  const nameLineCount = availableHeight >= MIN_COLUMN_WIDTH + 2 * lineHeight ? 2 : 1;
+  const tileHeight = Math.max(availableHeight - nameLineCount * lineHeight, 1);
   return (
     <FlexWidget {...getLinkProps(flavor.url, `${flavor.name}, ${flavor.detail}`)} style={{ width }}>
       <FlexWidget

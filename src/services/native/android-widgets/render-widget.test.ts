@@ -33,7 +33,7 @@ async function createSnapshot(changes) {
 
 /** The light and dark trees that the library passes to its native module. */
 async function drawWidget(widgetName, snapshot, overrides = {}) {
-  const context = { width: 340, height: 160, epochDay: TODAY, readThumbnail: () => THUMBNAIL };
+  const context = { width: 340, height: 160, fontScale: 1, epochDay: TODAY, readThumbnail: () => THUMBNAIL };
   const tree = renderAndroidWidget(widgetName, snapshot, { ...context, ...overrides });
   const drawnTrees = new Promise((resolve) =>
     NativeModules.AndroidWidget.drawWidgetById.mockImplementation(resolve),
@@ -94,6 +94,19 @@ test('a narrow wishlist links to the flavors that fit', async () => {
     'sipdex://flavors/monster-green-apple',
     'sipdex://flavors/lipton-lemon',
   ]);
+});
+
+test('a compact flavor of the day omits its title', async () => {
+  const { light } = await drawWidget('FlavorOfTheDay', await createSnapshot(COLLECTION), { width: 110 });
+  expect(listProps(light, 'text')).toEqual(['Mango Loco']);
+});
+
+test('the wishlist shrinks its pictures to fit large text', async () => {
+  const snapshot = await createSnapshot(COLLECTION);
+  const normal = await drawWidget('Wishlist', snapshot);
+  const large = await drawWidget('Wishlist', snapshot, { fontScale: 2 });
+  const [normalHeight] = listProps(normal.light, 'imageHeight');
+  expect(listProps(large.light, 'imageHeight')[0]).toBeLessThan(normalHeight);
 });
 
 test('each color scheme has its own background', async () => {
