@@ -66,7 +66,7 @@ export const widgets = defineMessages({
       summary: '{{tried}} de {{total}} probados',
     },
     wishlist: {
-      title: 'Lista de deseos',
+      title: 'Deseados',
       empty: 'Guarda los sabores que quieres probar',
       summary_one: '{{count, number}} sabor por probar',
       summary_other: '{{count, number}} sabores por probar',
@@ -113,7 +113,7 @@ export const widgets = defineMessages({
       summary: '{{tried}} de {{total}} tastats',
     },
     wishlist: {
-      title: 'Llista de desitjos',
+      title: 'Desitjats',
       empty: 'Desa els sabors que vols tastar',
       summary_one: '{{count, number}} sabor per tastar',
       summary_other: '{{count, number}} sabors per tastar',

@@ -58,7 +58,13 @@ function readThumbnail(name: string) {
 async function renderStoredWidget({ widgetName, width, height }: WidgetInfo) {
   const json = await createTextFileStore(getSharedDirectory()).getItem(SNAPSHOT_FILE_NAME);
   const snapshot = json === null ? null : (JSON.parse(json) as WidgetSnapshot);
-  return renderAndroidWidget(widgetName, snapshot, { width, height, fontScale: PixelRatio.getFontScale(), epochDay: getEpochDay(Date.now()), readThumbnail });
+  return renderAndroidWidget(widgetName, snapshot, {
+    width,
+    height,
+    fontScale: PixelRatio.getFontScale(),
+    epochDay: getEpochDay(Date.now()),
+    readThumbnail,
+  });
 }
 
 /** Android calls this when a widget is added, resized or due, also while the app is closed. */

@@ -42,7 +42,9 @@ export function FlavorOfTheDayWidget({ snapshot, context }: WidgetProps) {
       accessibilityLabel={`${title}: ${flavor.name}, ${flavor.detail}`}
       style={{ backgroundColor: getFlavorColor(context, flavor) }}
     >
-      {hasTitle && <WidgetText context={context} text={title} variant="caption" color="secondaryText" />}
+      {hasTitle && (
+        <WidgetText context={context} text={title} variant="caption" color="secondaryText" />
+      )}
       <FlexWidget
         style={{
           flex: 1,

@@ -27,7 +27,8 @@ function createRingSvg(context: WidgetContext, fraction: number): string {
 }
 
 export function ProgressWidget({ snapshot, context }: WidgetProps) {
-  const { title, emptyText, url, fraction, countText, caption, shortCaption, summary } = snapshot.progress;
+  const { title, emptyText, url, fraction, countText, caption, shortCaption, summary } =
+    snapshot.progress;
   if (fraction === 0) {
     return (
       <EmptyWidget
@@ -62,11 +63,13 @@ export function ProgressWidget({ snapshot, context }: WidgetProps) {
           <WidgetText
             context={context}
             text={countText}
-            variant={isCompact(context) ? 'heading' : 'title'} allowFontScaling={false}
+            variant={isCompact(context) ? 'heading' : 'title'}
+            allowFontScaling={false}
           />
           <WidgetText
             context={context}
-            text={isCompact(context) ? shortCaption : caption} allowFontScaling={false}
+            text={isCompact(context) ? shortCaption : caption}
+            allowFontScaling={false}
             variant="caption"
             color="secondaryText"
             maxLines={2}

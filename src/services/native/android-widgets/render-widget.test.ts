@@ -33,7 +33,13 @@ async function createSnapshot(changes) {
 
 /** The light and dark trees that the library passes to its native module. */
 async function drawWidget(widgetName, snapshot, overrides = {}) {
-  const context = { width: 340, height: 160, fontScale: 1, epochDay: TODAY, readThumbnail: () => THUMBNAIL };
+  const context = {
+    width: 340,
+    height: 160,
+    fontScale: 1,
+    epochDay: TODAY,
+    readThumbnail: () => THUMBNAIL,
+  };
   const tree = renderAndroidWidget(widgetName, snapshot, { ...context, ...overrides });
   const drawnTrees = new Promise((resolve) =>
     NativeModules.AndroidWidget.drawWidgetById.mockImplementation(resolve),
@@ -97,7 +103,9 @@ test('a narrow wishlist links to the flavors that fit', async () => {
 });
 
 test('a compact flavor of the day omits its title', async () => {
-  const { light } = await drawWidget('FlavorOfTheDay', await createSnapshot(COLLECTION), { width: 110 });
+  const { light } = await drawWidget('FlavorOfTheDay', await createSnapshot(COLLECTION), {
+    width: 110,
+  });
   expect(listProps(light, 'text')).toEqual(['Mango Loco']);
 });
 
