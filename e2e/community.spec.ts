@@ -121,6 +121,8 @@ test('the average updates live, also after an outage', async ({ page, server, op
 });
 
 test('opting in sends all 500 ratings of a collector', async ({ page, server, openApp }) => {
+  // Prefetching 500 images that the server has yet to draw would take all of Chromium's connections.
+  await page.route(`${server.url}/media/**`, (route) => route.abort());
   await openApp('/more', { demo: 'collector' });
   await getCommunitySwitch(page).click();
   await page.getByRole('button', { name: 'Turn on and share' }).click();
