@@ -142,7 +142,7 @@ func buildSamplerBox(row csvRow) domain.SamplerBox {
 
 func buildCard(source cardSource) domain.Card {
 	card := domain.Card{
-		ID:         buildID(source.ID),
+		ID:         source.ID,
 		Rarity:     source.Rarity,
 		Title:      source.Title,
 		Lore:       source.Lore,
