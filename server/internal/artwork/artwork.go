@@ -5,8 +5,8 @@ package artwork
 import (
 	"crypto/sha256"
 	"encoding/hex"
-	"fmt"
 	"image"
+	"strings"
 
 	"sipdex/server/internal/canvas"
 )
@@ -16,7 +16,7 @@ const Size = 480
 
 // styleVersion is part of every content hash. Increment it when the drawing or an icon changes,
 // because clients cache images by URL for ever.
-const styleVersion = 1
+const styleVersion = "1"
 
 // Containers are described in a square of viewSize units, with x = 0 on their vertical axis.
 const viewSize = 200
@@ -78,7 +78,8 @@ func (f Flavor) getVisibleTags() []Tag {
 	return f.Tags[:min(len(f.Tags), maxTagCount)]
 }
 
+// hashValues separates the values with NUL, which PostgreSQL text cannot contain.
 func hashValues(values ...string) string {
-	digest := sha256.Sum256(fmt.Appendf(nil, "%d %q", styleVersion, values))
+	digest := sha256.Sum256([]byte(styleVersion + "\x00" + strings.Join(values, "\x00")))
 	return hex.EncodeToString(digest[:8])
 }

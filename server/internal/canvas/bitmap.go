@@ -38,11 +38,21 @@ func EncodeWebP(source image.Image) ([]byte, error) {
 	// The encoder reads straight alpha; premultiplied pixels would give dark fringes.
 	straight := image.NewNRGBA(source.Bounds())
 	draw.Draw(straight, straight.Rect, source, straight.Rect.Min, draw.Src)
+	quantizeAlpha(straight)
 	var buffer bytes.Buffer
 	if err := webp.Encode(&buffer, straight, webp.Options{Quality: 88, Method: 2}); err != nil {
 		return nil, fmt.Errorf("encode WebP: %w", err)
 	}
 	return buffer.Bytes(), nil
+}
+
+// quantizeAlpha moves each alpha value by at most 1/255, to a multiple of 3. With more than 192
+// distinct values libwebp compresses the alpha plane twice to compare filters, which doubles the
+// encoding time.
+func quantizeAlpha(target *image.NRGBA) {
+	for index := 3; index < len(target.Pix); index += 4 {
+		target.Pix[index] = uint8((int(target.Pix[index]) + 1) / 3 * 3)
+	}
 }
 
 func sampleBilinear(source *image.RGBA, x, y float64) Color {

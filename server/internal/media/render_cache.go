@@ -12,7 +12,11 @@ import (
 	"golang.org/x/sync/singleflight"
 )
 
-const renderTimeout = time.Minute
+const (
+	renderTimeout = time.Minute
+	// Each render allocates about 30 MB, so the core count alone does not bound the memory.
+	maxConcurrentRenders = 3
+)
 
 // RenderFunc produces the content of a missing object.
 type RenderFunc func(ctx context.Context) ([]byte, error)
@@ -27,7 +31,7 @@ type RenderCache struct {
 
 // NewRenderCache leaves one core free of renders, so that other requests do not stall.
 func NewRenderCache(storage Storage) *RenderCache {
-	slotCount := max(1, runtime.GOMAXPROCS(0)-1)
+	slotCount := min(maxConcurrentRenders, max(1, runtime.GOMAXPROCS(0)-1))
 	return &RenderCache{storage: storage, renderSlots: semaphore.NewWeighted(int64(slotCount))}
 }
 

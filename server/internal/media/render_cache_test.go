@@ -58,14 +58,16 @@ func TestConcurrentRequestsForOneKeyShareOneRender(t *testing.T) {
 	})
 }
 
-func TestConcurrentRendersStayBelowTheCoreCount(t *testing.T) {
-	synctest.Test(t, func(t *testing.T) {
-		coreCount := runtime.GOMAXPROCS(0)
+func TestConcurrentRendersAreLimited(t *testing.T) {
+	defer runtime.SetDefaultGOMAXPROCS()
+	for coreCount, expected := range map[int]int{1: 1, 2: 1, 3: 2, 4: 3, 64: 3} {
+		runtime.GOMAXPROCS(coreCount)
+		synctest.Test(t, func(t *testing.T) {
+			actual := requestConcurrently(t, 8, func(index int) string { return fmt.Sprintf("%d.webp", index) })
 
-		actual := requestConcurrently(t, 2*coreCount, func(index int) string { return fmt.Sprintf("%d.webp", index) })
-
-		assert.Equal(t, max(1, coreCount-1), actual)
-	})
+			assert.Equal(t, expected, actual, "%d cores", coreCount)
+		})
+	}
 }
 
 func TestStoredObjectIsNotRenderedAgain(t *testing.T) {

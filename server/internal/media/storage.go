@@ -25,10 +25,12 @@ type Storage interface {
 	Delete(ctx context.Context, key string) error
 }
 
-var keyPattern = regexp.MustCompile(`^([\w-]{1,200}/){0,4}[\w-]{1,200}\.[a-z]{1,8}$`)
+const maxKeyLength = 200
+
+var keyPattern = regexp.MustCompile(`^[\w-]+(/[\w-]+)*\.[a-z]+$`)
 
 func validateKey(key string) error {
-	if !keyPattern.MatchString(key) {
+	if len(key) > maxKeyLength || !keyPattern.MatchString(key) {
 		return fmt.Errorf("%w: %q", ErrInvalidKey, key)
 	}
 	return nil
