@@ -54,8 +54,8 @@ var (
 	logoData  = base64.StdEncoding.EncodeToString(tierstyle.Logo)
 )
 
-// ContentSecurityPolicy allows only the inline style sheet and this server's images.
-var ContentSecurityPolicy = fmt.Sprintf(
+// contentSecurityPolicy allows only the inline style sheet and this server's images.
+var contentSecurityPolicy = fmt.Sprintf(
 	"default-src 'none'; img-src 'self' data:; style-src 'sha256-%s'; base-uri 'none'; form-action 'none'; frame-ancestors 'none'",
 	base64.StdEncoding.EncodeToString(styleHash[:]),
 )
@@ -130,12 +130,11 @@ func writePage(writer http.ResponseWriter, status int, templateName string, data
 	header := writer.Header()
 	header.Set("Content-Type", "text/html; charset=utf-8")
 	header.Set("Content-Language", data.Text.Language.String())
-	header.Set("Content-Security-Policy", ContentSecurityPolicy)
+	header.Set("Content-Security-Policy", contentSecurityPolicy)
 	// A removed link must disappear at once.
 	header.Set("Cache-Control", "no-cache")
 	// The URL is all that protects a list, so the stores must not learn it.
 	header.Set("Referrer-Policy", "no-referrer")
-	header.Set("X-Content-Type-Options", "nosniff")
 	header.Set("X-Robots-Tag", "noindex")
 	header.Add("Vary", "Accept-Language")
 	writer.WriteHeader(status)

@@ -210,8 +210,8 @@ func TestErrorPagesExplainTheirStatus(t *testing.T) {
 		expectedStatus int
 		expectedTitle  string
 	}{
-		{WriteNotFound, http.StatusNotFound, "Deze tierlijst is er niet"},
-		{WriteUnavailable, http.StatusServiceUnavailable, "We kunnen deze tierlijst nu niet laden"},
+		{WriteNotFound, http.StatusNotFound, "Deze lijst is niet beschikbaar"},
+		{WriteUnavailable, http.StatusServiceUnavailable, "Lijst laden is niet gelukt"},
 	} {
 		response := httptest.NewRecorder()
 
