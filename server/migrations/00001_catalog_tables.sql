@@ -7,14 +7,14 @@ CREATE DOMAIN catalog_id AS text COLLATE "C"
     CONSTRAINT use_at_most_120_characters CHECK (length(VALUE) <= 120);
 
 CREATE DOMAIN display_name AS text
-    CONSTRAINT use_1_to_80_characters CHECK (btrim(VALUE) <> '' AND length(VALUE) <= 80);
+    CONSTRAINT use_1_to_80_characters CHECK (VALUE ~ '\S' AND length(VALUE) <= 80);
 
 CREATE DOMAIN media_url AS text
     CONSTRAINT set_it_with_sipdex_import_image CHECK (VALUE ~ '^/media/photos/[0-9a-f]{16}\.webp$');
 
 CREATE FUNCTION has_text(document jsonb, key text) RETURNS boolean
 LANGUAGE sql IMMUTABLE
-RETURN coalesce(jsonb_typeof(document -> key) = 'string' AND btrim(document ->> key) <> '', false);
+RETURN coalesce(jsonb_typeof(document -> key) = 'string' AND document ->> key ~ '\S', false);
 
 CREATE DOMAIN localized_text AS jsonb
     CONSTRAINT give_exactly_the_keys_en_de_es_nl_ca CHECK (

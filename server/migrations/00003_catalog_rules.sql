@@ -13,7 +13,7 @@ BEGIN
     END IF;
     IF (SELECT sum(substr(padded, i, 1)::int * (3 - 2 * (i % 2))) FROM generate_series(1, 13) i) % 10 <> 0 THEN
         RAISE EXCEPTION 'barcode "%" has a wrong check digit', code
-            USING HINT = 'Compare the digits with the package.';
+            USING HINT = 'Compare the digits with the package. Expand an 8-digit UPC-E to UPC-A first.';
     END IF;
     RETURN padded;
 END $$;

@@ -38,6 +38,7 @@ func TestInvalidEditIsRefusedWithItsCause(t *testing.T) {
 		{`UPDATE flavors SET category = 'soda'` + onFlavor, "use_energy_hydration"},
 		{`UPDATE flavors SET brand_id = 'nobody'` + onFlavor, "insert_the_brand_first"},
 		{`UPDATE flavors SET name = ' '` + onFlavor, "use_1_to_80_characters"},
+		{`UPDATE flavors SET name = E'\t\n'` + onFlavor, "use_1_to_80_characters"},
 		{`UPDATE flavors SET created_at = 'infinity'` + onFlavor, "use_a_date"},
 		{`UPDATE flavors SET image_url = 'https://example.com/a.jpg'` + onFlavor, "sipdex_import_image"},
 		{`INSERT INTO brands (id, name) VALUES ('Red Bull', 'Red Bull')`, "lower_case_ascii"},
@@ -73,10 +74,7 @@ func TestConcurrentEditsCannotPutABarcodeOnTwoFlavors(t *testing.T) {
 	var second sync.WaitGroup
 	second.Go(func() { assert.ErrorContains(t, database.TryExec(statement, "holy-mojito-macaw"), "already belongs") })
 
-	// Commit only once the second edit waits for the first.
-	for database.CountBlockedStatements() == 0 {
-		require.Zero(t, database.CountRows("flavors WHERE '4006381333931' = ANY (barcodes)"))
-	}
+	database.WaitUntilBlocked()
 	require.NoError(t, first.Commit())
 	second.Wait()
 }

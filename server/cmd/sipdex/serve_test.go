@@ -95,9 +95,7 @@ func TestShutdownLetsARequestInProgressFinish(t *testing.T) {
 		_, err := server.Send(t.Context(), buildRating(0))
 		results <- err
 	}()
-	require.Eventually(t, func() bool {
-		return database.CountBlockedStatements() > 0
-	}, waitTimeout, pollInterval)
+	database.WaitUntilBlocked()
 
 	go func() { results <- server.Stop() }()
 	require.Eventually(t, func() bool {

@@ -13,6 +13,7 @@ import (
 	"os"
 	"strings"
 	"testing"
+	"time"
 
 	"github.com/peterldowns/pgtestdb"
 	"github.com/stretchr/testify/require"
@@ -107,6 +108,12 @@ func (d *Database) CountRows(source string) int {
 func (d *Database) CountBlockedStatements() int {
 	d.t.Helper()
 	return d.CountRows("pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'")
+}
+
+// WaitUntilBlocked returns once a statement waits for a lock.
+func (d *Database) WaitUntilBlocked() {
+	d.t.Helper()
+	require.Eventually(d.t, func() bool { return d.CountBlockedStatements() > 0 }, 10*time.Second, 10*time.Millisecond)
 }
 
 // LockTable blocks all access to a table until the returned function is called.
