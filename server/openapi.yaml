@@ -31,7 +31,7 @@ paths:
   /ratings:
     delete:
       operationId: deleteAllRatings
-      summary: Remove every rating and pending barcode submission of a device key
+      summary: Remove every rating and barcode submission of a device key
       parameters: [{ $ref: '#/components/parameters/DeviceKey' }]
       responses:
         '204': { description: No row is left for the device key. }

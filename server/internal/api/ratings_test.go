@@ -126,6 +126,7 @@ func TestInvalidScoreIsRefused(t *testing.T) {
 		`{"score":1e999}`:         "body",
 		`{}`:                      `"score" is missing`,
 		`{"score":5,"note":"hi"}`: `"note" is unsupported`,
+		`{"score":5} x`:           "after top-level value",
 		`{"score":`:               "body",
 		``:                        "body: value is required",
 	} {

@@ -1,6 +1,7 @@
 package api_test
 
 import (
+	"fmt"
 	"net/http"
 	"testing"
 	"time"
@@ -58,6 +59,16 @@ func TestServerRecoversAfterADatabaseOutage(t *testing.T) {
 	assert.Equal(t, http.StatusOK, server.get("/readyz").Code)
 }
 
+func TestRunningServerToleratesAColumnThatAMigrationAdds(t *testing.T) {
+	server := newServer(t)
+	link := server.share(buildList("Summer"))
+	server.get(link.URL)
+
+	server.database.Exec(`ALTER TABLE tier_lists ADD added text; ALTER TABLE flavors ADD added text`)
+
+	assert.Equal(t, http.StatusOK, server.get(link.URL).Code)
+}
+
 func TestInternalErrorIsLoggedAndHidden(t *testing.T) {
 	server := newServer(t)
 	server.database.Exec(`DROP TABLE event_counts`)
@@ -80,6 +91,17 @@ func TestLogsHoldNoDeviceKeyOrAddress(t *testing.T) {
 	assert.NotContains(t, server.logs.String(), clientAddress)
 }
 
+func TestLogsHoldNoDeleteToken(t *testing.T) {
+	server := newServer(t)
+	link := server.share(buildList("Summer"))
+	server.database.Exec(`DROP TABLE tier_lists`)
+
+	server.send(http.MethodDelete, "/tierlists/"+link.Slug, "", headers{"X-Delete-Token": link.DeleteToken})
+
+	assert.Contains(t, server.logs.String(), "delete tier list")
+	assert.NotContains(t, server.logs.String(), link.DeleteToken)
+}
+
 func TestCORSAllowsTheAppsHeaders(t *testing.T) {
 	server := newServer(t, "CORS_ORIGINS=http://localhost:8081")
 
@@ -97,14 +119,25 @@ func TestCORSIsOffByDefault(t *testing.T) {
 	assert.Empty(t, response.Header().Get("Access-Control-Allow-Origin"))
 }
 
-func TestDefaultRateLimitLetsACollectorOptInWith500Ratings(t *testing.T) {
+func TestDefaultRateLimitLetsACollectorOptInWith2000Ratings(t *testing.T) {
+	t.Parallel()
 	server := newServer(t)
+	server.database.Exec(`INSERT INTO flavors (id, brand_id, name, category)
+		SELECT 'holy-' || number, 'holy', 'Flavor', 'energy' FROM generate_series(0, 1999) number`)
 
-	for _, flavor := range server.getCatalog().Flavors[:500] {
-		server.rate(0, flavor.ID, 5)
+	for number := range 2000 {
+		server.rate(0, fmt.Sprint("holy-", number), 5)
 	}
 
-	assert.Equal(t, 500, server.database.CountRows("community_ratings"))
+	assert.Equal(t, 2000, server.database.CountRows("community_ratings"))
+}
+
+func TestImagesAreNotRateLimited(t *testing.T) {
+	server := newServer(t, "RATE_LIMIT_PER_MINUTE=1")
+
+	imageURL := server.getFlavor(lemonadeID).ImageURL
+
+	assert.Equal(t, http.StatusOK, server.get(imageURL).Code)
 }
 
 func TestRequestPastTheRateLimitIs429(t *testing.T) {

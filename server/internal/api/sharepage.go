@@ -31,12 +31,12 @@ func (h *handlers) getSharePage(c *gin.Context) {
 }
 
 func (h *handlers) getSharePreview(c *gin.Context) {
-	list, err := h.findTierList(c.Request.Context(), c.Param("slug"))
-	if err != nil {
+	slug := c.Param("slug")
+	if err := domain.ValidateSlug(slug); err != nil {
 		h.writeError(c, err)
 		return
 	}
-	content, err := h.Images.GetPreview(c.Request.Context(), list)
+	content, err := h.Images.GetPreview(c.Request.Context(), slug)
 	if err != nil {
 		h.writeError(c, err)
 		return
@@ -47,16 +47,11 @@ func (h *handlers) getSharePreview(c *gin.Context) {
 	c.Data(http.StatusOK, "image/jpeg", content)
 }
 
-// findTierList treats a malformed slug, such as a truncated link's, as an unknown one.
-func (h *handlers) findTierList(ctx context.Context, slug string) (domain.TierList, error) {
-	if !domain.IsSlug(slug) {
-		return domain.TierList{}, domain.Errorf(domain.CodeNotFound, "no tier list has this slug")
-	}
-	return h.Store.GetTierList(ctx, slug)
-}
-
 func (h *handlers) loadSharePage(ctx context.Context, slug string) (sharepage.TierList, error) {
-	list, err := h.findTierList(ctx, slug)
+	if err := domain.ValidateSlug(slug); err != nil {
+		return sharepage.TierList{}, err
+	}
+	list, err := h.Store.GetTierList(ctx, slug)
 	if err != nil {
 		return sharepage.TierList{}, err
 	}

@@ -138,14 +138,37 @@ func TestDeletedLinksAndTheirPreviewsAre404(t *testing.T) {
 func TestListDeletedDuringItsRenderLeavesNoPreview(t *testing.T) {
 	server := newServer(t)
 	link := server.share(buildList("Summer"))
-	list, err := server.Store.GetTierList(t.Context(), link.Slug)
-	require.NoError(t, err)
+	unlock := server.database.LockTable("flavors")
+	status := make(chan int, 1)
+	go func() { status <- server.get(link.URL + "/preview.jpg").Code }()
+	server.database.WaitUntilBlocked()
+
 	server.stopSharing(link)
+	unlock()
 
-	_, err = server.Images.GetPreview(t.Context(), list)
-
-	assert.True(t, domain.HasCode(err, domain.CodeNotFound), err)
+	assert.Equal(t, http.StatusNotFound, <-status)
 	assert.Empty(t, server.listStoredPreviews())
+}
+
+func TestRetriedDeleteRemovesARemainingPreview(t *testing.T) {
+	server := newServer(t)
+	link := server.share(buildList("Summer"))
+	require.NoError(t, server.Images.PrerenderPreview(t.Context(), link.Slug))
+	server.database.Exec(`DELETE FROM tier_lists`)
+
+	server.send(http.MethodDelete, "/tierlists/"+link.Slug, "", headers{"X-Delete-Token": link.DeleteToken})
+
+	assert.Empty(t, server.listStoredPreviews())
+}
+
+func TestWrongDeleteTokenKeepsThePreview(t *testing.T) {
+	server := newServer(t)
+	link := server.share(buildList("Summer"))
+	require.NoError(t, server.Images.PrerenderPreview(t.Context(), link.Slug))
+
+	server.send(http.MethodDelete, "/tierlists/"+link.Slug, "", headers{"X-Delete-Token": domain.GenerateDeleteToken()})
+
+	assert.Len(t, server.listStoredPreviews(), 1)
 }
 
 func TestPrerenderOfADeletedListSucceeds(t *testing.T) {

@@ -62,15 +62,15 @@ func (h *handlers) GetTierList(c *gin.Context, slug string) {
 
 func (h *handlers) DeleteTierList(c *gin.Context, slug string, params openapi.DeleteTierListParams) {
 	ctx := c.Request.Context()
-	if err := h.Store.DeleteTierList(ctx, slug, params.XDeleteToken); err != nil {
-		h.writeError(c, err)
-		return
+	err := h.Store.DeleteTierList(ctx, slug, params.XDeleteToken)
+	// A retry finds no list, and completes a request that was cut off before it removed the preview.
+	if err == nil || domain.HasCode(err, domain.CodeNotFound) {
+		// Without its row the preview is unreachable, so a storage failure does not fail the request.
+		if err := h.Images.DeletePreview(ctx, slug); err != nil {
+			h.Logger.Error("preview of a deleted tier list remains in storage", "slug", slug, "error", err)
+		}
 	}
-	// Without its row the preview is unreachable, so a storage failure does not fail the request.
-	if err := h.Images.DeletePreview(ctx, slug); err != nil {
-		h.Logger.Error("preview of a deleted tier list remains in storage", "slug", slug, "error", err)
-	}
-	c.Status(http.StatusNoContent)
+	h.writeResult(c, err)
 }
 
 func buildTierList(input openapi.TierListInput) domain.TierList {

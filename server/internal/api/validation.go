@@ -1,14 +1,10 @@
 package api
 
 import (
-	"bytes"
 	"errors"
 	"fmt"
-	"io"
-	"net/http"
 	"regexp"
 	"strings"
-	"unicode/utf8"
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/openapi3filter"
@@ -19,30 +15,7 @@ import (
 	"sipdex/server/internal/openapi"
 )
 
-// MaxBodyBytes leaves room for a tier list of 1,000 custom flavors.
-const MaxBodyBytes = 512 << 10
-
 var pathParameter = regexp.MustCompile(`\{(\w+)\}`)
-
-// bufferBody refuses an oversized body, and invalid UTF-8, which the JSON decoder would replace silently.
-func (h *handlers) bufferBody(c *gin.Context) {
-	if c.Request.ContentLength == 0 {
-		return
-	}
-	body, err := io.ReadAll(http.MaxBytesReader(c.Writer, c.Request.Body, MaxBodyBytes))
-	var tooLarge *http.MaxBytesError
-	switch {
-	case errors.As(err, &tooLarge):
-		h.writeError(c, domain.Errorf(domain.CodeBodyTooLarge, "the request body exceeds %d bytes", MaxBodyBytes))
-	case err != nil:
-		// The app retries a 408, and would drop the write after a 400.
-		h.writeError(c, domain.Errorf(domain.CodeIncompleteBody, "the request body did not arrive in full"))
-	case !utf8.Valid(body):
-		h.writeError(c, domain.Errorf(domain.CodeInvalidRequest, "the request body is not valid UTF-8"))
-	default:
-		c.Request.Body = io.NopCloser(bytes.NewReader(body))
-	}
-}
 
 // newValidationMiddleware checks requests against openapi.yaml. It reuses the route that Gin
 // matched, and keeps the validator's structured errors for describeValidationError.
@@ -97,13 +70,4 @@ func describeValidationError(err error) error {
 		reason = requestErr.Err.Error()
 	}
 	return domain.Errorf(code, "%s: %s", subject, reason)
-}
-
-// bindJSON decodes the validated body into target. If that fails it answers, and returns false.
-func (h *handlers) bindJSON(c *gin.Context, target any) bool {
-	if err := c.ShouldBindJSON(target); err != nil {
-		h.writeError(c, domain.Errorf(domain.CodeInvalidRequest, "body: %v", err))
-		return false
-	}
-	return true
 }

@@ -33,7 +33,7 @@ type API struct {
 	CORSOrigins    []string `env:"CORS_ORIGINS"`
 	TrustedProxies []string `env:"TRUSTED_PROXIES"`
 
-	RateLimitPerMinute     int `env:"RATE_LIMIT_PER_MINUTE" envDefault:"1200"`
+	RateLimitPerMinute     int `env:"RATE_LIMIT_PER_MINUTE" envDefault:"3000"`
 	TierListLimitPerMinute int `env:"TIER_LIST_LIMIT_PER_MINUTE" envDefault:"30"`
 
 	AppStoreURL         string   `env:"APP_STORE_URL"`

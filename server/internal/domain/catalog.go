@@ -47,7 +47,13 @@ type Flavor struct {
 type FlavorDetails struct {
 	Flavor
 	BrandName string
-	Tags      []Tag
+	Tags      []TagStyle
+}
+
+// TagStyle is the part of a tag that artwork depends on. Icon can be empty.
+type TagStyle struct {
+	Color string
+	Icon  string
 }
 
 // SamplerBox is a set of flavors that are sold together.

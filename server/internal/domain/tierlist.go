@@ -12,10 +12,10 @@ import (
 )
 
 const (
-	// MaxTierListEntries limits the flavors over all rows of a tier list.
-	MaxTierListEntries = 1000
-	// SlugLength is the number of characters in a link's slug, which carry 50 random bits.
-	SlugLength = 10
+	// maxTierListEntries limits the flavors over all rows of a tier list.
+	maxTierListEntries = 1000
+	// slugLength is the number of characters in a link's slug, which carry 50 random bits.
+	slugLength = 10
 )
 
 // TierRow is one tier with its flavors in order.
@@ -42,12 +42,17 @@ type TierList struct {
 
 var slugPattern = regexp.MustCompile(`^[A-Za-z0-9]{10}$`)
 
-// IsSlug reports whether text has the form of a slug.
-func IsSlug(text string) bool { return slugPattern.MatchString(text) }
+// ValidateSlug treats a malformed slug, such as a truncated link's, as an unknown one.
+func ValidateSlug(slug string) error {
+	if !slugPattern.MatchString(slug) {
+		return Errorf(CodeNotFound, "no tier list has this slug")
+	}
+	return nil
+}
 
 // GenerateSlug returns a random slug.
 func GenerateSlug() string {
-	return strings.ToLower(rand.Text()[:SlugLength])
+	return strings.ToLower(rand.Text()[:slugLength])
 }
 
 // GenerateDeleteToken returns a secret with at least 128 random bits.
@@ -127,8 +132,8 @@ func validateRows(rows []TierRow) error {
 			seenFlavors[flavorID] = true
 		}
 	}
-	if len(seenFlavors) > MaxTierListEntries {
-		return Errorf(CodeInvalidTierList, "rows have %d entries; the limit is %d", len(seenFlavors), MaxTierListEntries)
+	if len(seenFlavors) > maxTierListEntries {
+		return Errorf(CodeInvalidTierList, "rows have %d entries; the limit is %d", len(seenFlavors), maxTierListEntries)
 	}
 	return nil
 }

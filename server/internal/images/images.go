@@ -36,6 +36,7 @@ func (e *MovedError) Error() string { return "image moved to " + e.CurrentURL }
 type database interface {
 	GetFlavorDetails(ctx context.Context, flavorIDs []string) (map[string]domain.FlavorDetails, error)
 	GetTierList(ctx context.Context, slug string) (domain.TierList, error)
+	CheckTierListExists(ctx context.Context, slug string) error
 }
 
 // Service renders images on first request and stores them. A process has one.
@@ -115,19 +116,14 @@ func describeArtwork(flavor domain.FlavorDetails) artwork.Flavor {
 		ID:        flavor.ID,
 		Category:  flavor.Category,
 		BrandName: flavor.BrandName,
-		Tags: slicesx.Map(flavor.Tags, func(tag domain.Tag) artwork.Tag {
-			if tag.Icon == nil {
-				return artwork.Tag{Color: tag.Color}
-			}
-			return artwork.Tag{Color: tag.Color, Icon: *tag.Icon}
-		}),
+		Tags:      slicesx.Map(flavor.Tags, func(tag domain.TagStyle) artwork.Tag { return artwork.Tag(tag) }),
 	}
 }
 
 func buildArtworkURL(flavor artwork.Flavor) string {
-	return fmt.Sprintf("%sartwork/%s/%s.webp", urlPrefix, flavor.ID, artwork.ComputeHash(flavor))
+	return urlPrefix + "artwork/" + flavor.ID + "/" + artwork.ComputeHash(flavor) + ".webp"
 }
 
 func buildIconURL(name string) string {
-	return fmt.Sprintf("%sicons/%s/%s.webp", urlPrefix, name, artwork.ComputeIconHash(name))
+	return urlPrefix + "icons/" + name + "/" + artwork.ComputeIconHash(name) + ".webp"
 }

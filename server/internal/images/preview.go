@@ -16,23 +16,26 @@ const (
 	maxConcurrentThumbnailReads = 16
 )
 
-// GetPreview returns the JPEG preview of a tier list that the caller has just read.
-func (s *Service) GetPreview(ctx context.Context, list domain.TierList) ([]byte, error) {
+// GetPreview returns the JPEG preview of a tier list, or a not_found error.
+func (s *Service) GetPreview(ctx context.Context, slug string) ([]byte, error) {
+	if err := s.database.CheckTierListExists(ctx, slug); err != nil {
+		return nil, err
+	}
 	// A render outlives its caller, so the check below must outlive it too.
 	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), previewTimeout)
 	defer cancel()
 	var rendered atomic.Bool
-	content, err := s.cache.GetOrRender(ctx, buildPreviewKey(list.Slug), func(ctx context.Context) ([]byte, error) {
+	content, err := s.cache.GetOrRender(ctx, buildPreviewKey(slug), func(ctx context.Context) ([]byte, error) {
 		rendered.Store(true)
-		return s.renderPreview(ctx, list)
+		return s.renderPreview(ctx, slug)
 	})
 	if err != nil || !rendered.Load() {
 		return content, err
 	}
 	// A DELETE during the render found no preview to remove.
-	_, err = s.database.GetTierList(ctx, list.Slug)
+	err = s.database.CheckTierListExists(ctx, slug)
 	if domain.HasCode(err, domain.CodeNotFound) {
-		if err := s.DeletePreview(ctx, list.Slug); err != nil {
+		if err := s.DeletePreview(ctx, slug); err != nil {
 			return nil, err
 		}
 	}
@@ -41,10 +44,7 @@ func (s *Service) GetPreview(ctx context.Context, list domain.TierList) ([]byte,
 
 // PrerenderPreview stores a tier list's preview. A list that no longer exists is no error.
 func (s *Service) PrerenderPreview(ctx context.Context, slug string) error {
-	list, err := s.database.GetTierList(ctx, slug)
-	if err == nil {
-		_, err = s.GetPreview(ctx, list)
-	}
+	_, err := s.GetPreview(ctx, slug)
 	if domain.HasCode(err, domain.CodeNotFound) {
 		return nil
 	}
@@ -56,7 +56,11 @@ func (s *Service) DeletePreview(ctx context.Context, slug string) error {
 	return s.storage.Delete(ctx, buildPreviewKey(slug))
 }
 
-func (s *Service) renderPreview(ctx context.Context, list domain.TierList) ([]byte, error) {
+func (s *Service) renderPreview(ctx context.Context, slug string) ([]byte, error) {
+	list, err := s.database.GetTierList(ctx, slug)
+	if err != nil {
+		return nil, err
+	}
 	flavors, err := s.database.GetFlavorDetails(ctx, list.ListCatalogFlavorIDs())
 	if err != nil {
 		return nil, err

@@ -33,7 +33,7 @@ func (s *Store) GetCatalogChanges(ctx context.Context, since time.Time) (domain.
 
 func readCatalogClock(db *gorm.DB) (domain.CatalogClock, error) {
 	var clock domain.CatalogClock
-	err := db.Raw("SELECT changed_at, reloaded_at FROM catalog_clock").Scan(&clock).Error
+	err := db.Raw("SELECT changed_at, reloaded_at FROM catalog_clock").Row().Scan(&clock.ChangedAt, &clock.ReloadedAt)
 	return clock, err
 }
 

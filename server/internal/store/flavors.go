@@ -2,7 +2,6 @@ package store
 
 import (
 	"context"
-	"slices"
 
 	"gorm.io/gorm"
 
@@ -14,7 +13,7 @@ import (
 func (s *Store) GetFlavorDetails(ctx context.Context, flavorIDs []string) (map[string]domain.FlavorDetails, error) {
 	db := s.db.WithContext(ctx)
 	var flavors []flavorRecord
-	if err := whereIDIn(db, flavorIDs).Find(&flavors).Error; err != nil {
+	if err := db.Where("id = ANY(?)", newArrayParameter(flavorIDs)).Find(&flavors).Error; err != nil {
 		return nil, wrapError("read flavors", err)
 	}
 	details, err := readFlavorDetails(db, flavors)
@@ -36,7 +35,7 @@ func (s *Store) CheckFlavorsExist(ctx context.Context, flavorIDs []string) error
 	err := s.db.WithContext(ctx).Raw(`
 		SELECT flavor_id FROM unnest(?::text[]) flavor_id
 		WHERE NOT EXISTS (SELECT FROM flavors WHERE id = flavor_id) LIMIT 1`,
-		newTextArray(flavorIDs)).Scan(&unknownIDs).Error
+		newArrayParameter(flavorIDs)).Scan(&unknownIDs).Error
 	if err == nil && len(unknownIDs) > 0 {
 		return domain.NewUnknownFlavorError(unknownIDs[0])
 	}
@@ -61,38 +60,33 @@ func (s *Store) SetBrandLogo(ctx context.Context, brandID, logoURL string) error
 	return wrapError("set brand logo", result.Error)
 }
 
-// readFlavorDetails joins brands and tags in memory, because many flavors share each of them.
+// readFlavorDetails joins brands and tags in memory, because they are few and many flavors share each.
 func readFlavorDetails(db *gorm.DB, flavors []flavorRecord) ([]domain.FlavorDetails, error) {
 	if len(flavors) == 0 {
 		return nil, nil
 	}
-	var brandIDs, tagIDs []string
-	for _, flavor := range flavors {
-		brandIDs = append(brandIDs, flavor.BrandID)
-		tagIDs = append(tagIDs, flavor.Tags...)
-	}
-	var brands []domain.Brand
-	if err := whereIDIn(db, brandIDs).Find(&brands).Error; err != nil {
+	type brandRow struct{ ID, Name string }
+	type tagRow struct{ ID, Color, Icon string }
+	var brands []brandRow
+	if err := db.Raw("SELECT id, name FROM brands").Scan(&brands).Error; err != nil {
 		return nil, err
 	}
-	var tags []tagRecord
-	if err := whereIDIn(db, tagIDs).Find(&tags).Error; err != nil {
+	var tags []tagRow
+	if err := db.Raw("SELECT id, color, coalesce(icon, '') AS icon FROM tags").Scan(&tags).Error; err != nil {
 		return nil, err
 	}
 
-	brandsByID := slicesx.IndexBy(brands, func(brand domain.Brand) string { return brand.ID })
-	tagsByID := slicesx.IndexBy(tags, func(tag tagRecord) string { return tag.ID })
+	brandsByID := slicesx.IndexBy(brands, func(brand brandRow) string { return brand.ID })
+	tagsByID := slicesx.IndexBy(tags, func(tag tagRow) string { return tag.ID })
+	getTagStyle := func(tagID string) domain.TagStyle {
+		tag := tagsByID[tagID]
+		return domain.TagStyle{Color: tag.Color, Icon: tag.Icon}
+	}
 	return slicesx.Map(flavors, func(flavor flavorRecord) domain.FlavorDetails {
 		return domain.FlavorDetails{
 			Flavor:    flavor.toDomain(),
 			BrandName: brandsByID[flavor.BrandID].Name,
-			Tags:      slicesx.Map(flavor.Tags, func(tagID string) domain.Tag { return tagsByID[tagID].toDomain() }),
+			Tags:      slicesx.Map(flavor.Tags, getTagStyle),
 		}
 	}), nil
-}
-
-// whereIDIn passes ids as one array, so that every list length shares a prepared statement.
-func whereIDIn(db *gorm.DB, ids []string) *gorm.DB {
-	distinctIDs := slices.Compact(slices.Sorted(slices.Values(ids)))
-	return db.Where("id = ANY(?)", newTextArray(distinctIDs))
 }

@@ -2,15 +2,16 @@ package store
 
 import (
 	"context"
+	"database/sql"
+	"errors"
 
 	"sipdex/server/internal/domain"
 )
 
 const (
 	// One division of two integers, so equal means are equal floats.
-	meanAndCount   = "sum(score_tenths)::float8 / (10 * count(*)) AS mean, count(*)"
-	selectAverages = `SELECT id, coalesce(mean, 0) AS mean, count FROM flavors,
-		LATERAL (SELECT ` + meanAndCount + ` FROM community_ratings WHERE flavor_id = flavors.id) ratings`
+	meanAndCount   = "coalesce(sum(score_tenths)::float8 / (10 * count(*)), 0) AS mean, count(*)"
+	flavorAverages = "flavors, LATERAL (SELECT " + meanAndCount + " FROM community_ratings WHERE flavor_id = flavors.id) ratings"
 )
 
 // PutRating creates or replaces a device's score for a flavor.
@@ -43,11 +44,12 @@ func (s *Store) DeleteDevice(ctx context.Context, device domain.DeviceKeyHash) e
 // GetAverage returns the average over all ratings of a flavor.
 func (s *Store) GetAverage(ctx context.Context, flavorID string) (domain.Average, error) {
 	var average domain.Average
-	result := s.db.WithContext(ctx).Raw(selectAverages+" WHERE id = ?", flavorID).Scan(&average)
-	if result.Error == nil && result.RowsAffected == 0 {
+	err := s.db.WithContext(ctx).Raw("SELECT mean, count FROM "+flavorAverages+" WHERE id = ?", flavorID).
+		Row().Scan(&average.Mean, &average.Count)
+	if errors.Is(err, sql.ErrNoRows) {
 		return average, domain.NewUnknownFlavorError(flavorID)
 	}
-	return average, wrapError("read average", result.Error)
+	return average, wrapError("read average", err)
 }
 
 // GetAverages returns the averages by flavor id. It leaves out ids that are not in the catalog.
@@ -56,7 +58,8 @@ func (s *Store) GetAverages(ctx context.Context, flavorIDs []string) (map[string
 		ID string
 		domain.Average
 	}
-	err := s.db.WithContext(ctx).Raw(selectAverages+" WHERE id = ANY(?)", newTextArray(flavorIDs)).Scan(&rows).Error
+	err := s.db.WithContext(ctx).Raw("SELECT id, mean, count FROM "+flavorAverages+" WHERE id = ANY(?)",
+		newArrayParameter(flavorIDs)).Scan(&rows).Error
 	averages := make(map[string]domain.Average, len(rows))
 	for _, row := range rows {
 		averages[row.ID] = row.Average

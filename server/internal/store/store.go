@@ -14,6 +14,7 @@ import (
 	"strings"
 
 	"github.com/jackc/pgx/v5/pgconn"
+	"github.com/jackc/pgx/v5/pgtype"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
 	gormlogger "gorm.io/gorm/logger"
@@ -42,6 +43,8 @@ func Open(ctx context.Context, databaseURL string) (*Store, error) {
 	db, err := gorm.Open(postgres.Open(databaseURL), &gorm.Config{
 		SkipDefaultTransaction: true,
 		DisableAutomaticPing:   true,
+		// pgx prepares every statement, and a prepared SELECT * fails once a migration adds a column.
+		QueryFields: true,
 		// Callers log the returned errors. GORM's logger would also print query values.
 		Logger: gormlogger.Discard,
 	})
@@ -76,6 +79,13 @@ func (s *Store) Close() {
 	if err := s.pool.Close(); err != nil {
 		slog.Warn("close connection pool", "error", err)
 	}
+}
+
+// newArrayParameter binds values as one text[]. GORM would expand a slice into a placeholder per
+// value, and every list length would need its own prepared statement.
+func newArrayParameter(values []string) pgtype.Array[string] {
+	dimensions := []pgtype.ArrayDimension{{Length: int32(len(values)), LowerBound: 1}}
+	return pgtype.Array[string]{Elements: values, Dims: dimensions, Valid: true}
 }
 
 // wrapError names the failed operation and marks temporary failures. It returns nil for nil.

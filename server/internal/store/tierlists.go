@@ -35,12 +35,22 @@ func (s *Store) GetTierList(ctx context.Context, slug string) (domain.TierList, 
 	var record tierListRecord
 	err := s.db.WithContext(ctx).Where("slug = ?", slug).Take(&record).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return domain.TierList{}, domain.Errorf(domain.CodeNotFound, "tier list %q does not exist", slug)
+		return domain.TierList{}, newUnknownTierListError(slug)
 	}
 	return domain.TierList{
 		Slug: record.Slug, Name: record.Name, Rows: record.Rows, CustomFlavors: record.CustomFlavors,
 		CreatedAt: record.CreatedAt,
 	}, wrapError("read tier list", err)
+}
+
+// CheckTierListExists returns a not_found error if no list has the slug.
+func (s *Store) CheckTierListExists(ctx context.Context, slug string) error {
+	var exists bool
+	err := s.db.WithContext(ctx).Raw("SELECT EXISTS (SELECT FROM tier_lists WHERE slug = ?)", slug).Row().Scan(&exists)
+	if err == nil && !exists {
+		return newUnknownTierListError(slug)
+	}
+	return wrapError("check tier list", err)
 }
 
 // DeleteTierList removes a list. It returns a not_found or wrong_delete_token error otherwise.
@@ -51,8 +61,12 @@ func (s *Store) DeleteTierList(ctx context.Context, slug, deleteToken string) er
 	if result.Error != nil || result.RowsAffected > 0 {
 		return wrapError("delete tier list", result.Error)
 	}
-	if _, err := s.GetTierList(ctx, slug); err != nil {
+	if err := s.CheckTierListExists(ctx, slug); err != nil {
 		return err
 	}
 	return domain.Errorf(domain.CodeWrongDeleteToken, "X-Delete-Token does not belong to tier list %q", slug)
+}
+
+func newUnknownTierListError(slug string) error {
+	return domain.Errorf(domain.CodeNotFound, "tier list %q does not exist", slug)
 }
