@@ -185,6 +185,13 @@ paths:
       responses:
         '200': { description: The image., content: { image/jpeg: {} } }
         default: { $ref: '#/components/responses/Error' }
+  /logo.png:
+    get:
+      operationId: getLogo
+      tags: [web]
+      summary: The logo on the web pages
+      responses:
+        '200': { description: The image., content: { image/png: {} } }
   /media/{path}:
     get:
       operationId: getMedia

@@ -109,6 +109,7 @@ func (h *handlers) registerRoutes(engine *gin.Engine) error {
 
 	readMethods := []string{http.MethodGet, http.MethodHead}
 	routes.Match(readMethods, "/t/:slug", limitRate, gzip.Gzip(gzip.BestSpeed), h.getSharePage)
+	routes.Match(readMethods, "/logo.png", getLogo)
 	routes.Match(readMethods, "/.well-known/apple-app-site-association", h.getAppleAppSiteAssociation)
 	routes.Match(readMethods, "/.well-known/assetlinks.json", h.getAssetLinks)
 	routes.Match(readMethods, "/healthz", h.getLiveness)

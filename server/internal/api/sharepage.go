@@ -10,6 +10,7 @@ import (
 	"sipdex/server/internal/images"
 	"sipdex/server/internal/sharepage"
 	"sipdex/server/internal/slicesx"
+	"sipdex/server/internal/tierstyle"
 )
 
 func (h *handlers) getSharePage(c *gin.Context) {
@@ -45,6 +46,11 @@ func (h *handlers) getSharePreview(c *gin.Context) {
 	c.Header("Cache-Control", "public, max-age=300")
 	c.Header("X-Robots-Tag", "noindex")
 	c.Data(http.StatusOK, "image/jpeg", content)
+}
+
+func getLogo(c *gin.Context) {
+	c.Header("Cache-Control", "public, max-age=86400")
+	c.Data(http.StatusOK, "image/png", tierstyle.Logo)
 }
 
 func (h *handlers) loadSharePage(ctx context.Context, slug string) (sharepage.TierList, error) {

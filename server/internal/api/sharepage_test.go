@@ -7,6 +7,7 @@ import (
 	"image/png"
 	"net/http"
 	"path/filepath"
+	"regexp"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -33,6 +34,18 @@ func TestPageShowsTheListWithImagesAndStoreLinks(t *testing.T) {
 		link.URL + "/preview.jpg", "Get the app", "https://apps.example/sipdex",
 	} {
 		assert.Contains(t, page, expected)
+	}
+}
+
+func TestEveryImageOfThePageIsServed(t *testing.T) {
+	server := newServer(t)
+	page := server.get(server.share(buildList("Summer")).URL).Body.String()
+
+	sources := regexp.MustCompile(` src="([^"]+)"`).FindAllStringSubmatch(page, -1)
+
+	require.Len(t, sources, 3, "the logo and two catalog flavors")
+	for _, source := range sources {
+		assert.Equal(t, http.StatusOK, server.get(source[1]).Code, source[1])
 	}
 }
 

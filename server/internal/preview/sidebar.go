@@ -11,7 +11,8 @@ import (
 	"sipdex/server/internal/typeset"
 )
 
-// genericTitle replaces a name that the fonts cannot draw. All five languages use this term.
+// genericTitle replaces a name that the fonts cannot draw. It is English, because one
+// preview serves visitors of every language.
 const genericTitle = "Tier list"
 
 var titleBox = canvas.Box{X: 40, Y: 112, Width: 372, Height: 214}

@@ -51,12 +51,11 @@ var styleSheet template.CSS
 var (
 	templates = template.Must(template.ParseFS(templateFiles, "templates/*.gohtml"))
 	styleHash = sha256.Sum256([]byte(styleSheet))
-	logoData  = base64.StdEncoding.EncodeToString(tierstyle.Logo)
 )
 
 // contentSecurityPolicy allows only the inline style sheet and this server's images.
 var contentSecurityPolicy = fmt.Sprintf(
-	"default-src 'none'; img-src 'self' data:; style-src 'sha256-%s'; base-uri 'none'; form-action 'none'; frame-ancestors 'none'",
+	"default-src 'none'; img-src 'self'; style-src 'sha256-%s'; base-uri 'none'; form-action 'none'; frame-ancestors 'none'",
 	base64.StdEncoding.EncodeToString(styleHash[:]),
 )
 
@@ -66,7 +65,6 @@ type pageData struct {
 	Title, Description string
 	Links              StoreLinks
 	StyleSheet         template.CSS
-	LogoData           string
 
 	List                        TierList
 	Rows                        []rowData
@@ -122,7 +120,7 @@ func createTile(entry Entry) tileData {
 }
 
 func writePage(writer http.ResponseWriter, status int, templateName string, data pageData) error {
-	data.StyleSheet, data.LogoData = styleSheet, logoData
+	data.StyleSheet = styleSheet
 	var body bytes.Buffer
 	if err := templates.ExecuteTemplate(&body, templateName, data); err != nil {
 		return fmt.Errorf("execute template %q: %w", templateName, err)
