@@ -49,6 +49,12 @@ captureState('collection-cards-by-rarity', async ({ page, openApp, t }) => {
   await expect(page.getByRole('dialog')).toBeHidden();
 });
 
+captureState('collection-cards-locked', async ({ page, openApp, t }) => {
+  await openApp('/collection/cards', DEMO);
+  await page.getByRole('searchbox').fill(t('cards.rarity.rare'));
+  await expect(page.getByRole('button', { name: t('cards.rarity.common') })).toHaveCount(0);
+});
+
 captureState('random-pick', async ({ page, openApp, t }) => {
   await openApp('/pick', DEMO);
   await waitForFade(page.getByRole('button', { name: t('collection.pick.lead') }));

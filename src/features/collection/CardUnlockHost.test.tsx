@@ -32,7 +32,7 @@ test('a rating that meets a rule presents the card', async () => {
 
 test('the reveal plays a haptic', async () => {
   const { services } = await writeWithCards([OPENER]);
-  await advanceTime(1000);
+  await advanceTime(2000);
   expect(services.device.playHaptic).toHaveBeenCalledWith('success');
 });
 

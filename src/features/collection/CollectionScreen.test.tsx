@@ -88,6 +88,12 @@ test('an empty In stock tab leads to the sampler boxes', async () => {
   expect(screen.getByText('Tea Box')).toBeOnTheScreen();
 });
 
+test('an empty tab offers the random pick while something is in stock', async () => {
+  const { user } = await openApp('collection/favorite');
+  await user.press(getButton(/^What should I drink/));
+  expect(getButton(/^The dice say: Peach/)).toBeOnTheScreen();
+});
+
 describe('sampler boxes', () => {
   test('Add to stash reports only the flavors that it added', async () => {
     const { user } = await openApp('boxes/tea');

@@ -60,11 +60,13 @@ interface StatusTabProps {
 export function StatusTab({ status, flavors, inStockCount }: StatusTabProps) {
   const { t } = useTranslation();
   const openFlavor = useOpenFlavor();
+  const styles = useStyles();
   const states = useFlavorStates();
   const [query, setQuery] = useState('');
   const [sort, setSort] = useDeviceValue(COLLECTION_SORT);
   const sorted = useMemo(() => sortCollection(flavors, sort, states), [flavors, sort, states]);
   const results = useFlavorSearch(useDeferredValue(query), sorted);
+  const pickButton = <RandomPickButton inStockCount={inStockCount} />;
 
   return (
     <CollectionList
@@ -78,8 +80,13 @@ export function StatusTab({ status, flavors, inStockCount }: StatusTabProps) {
           t(value === 'triedAt' ? 'collection.recentlyTried' : `common.sort.${value}`),
         onChange: setSort,
       }}
-      header={<RandomPickButton inStockCount={inStockCount} />}
-      emptyState={<StatusEmptyState status={status} />}
+      header={pickButton}
+      emptyState={
+        <>
+          {inStockCount > 0 && <View style={styles.emptyHeader}>{pickButton}</View>}
+          <StatusEmptyState status={status} />
+        </>
+      }
     />
   );
 }
@@ -95,5 +102,6 @@ const useStyles = createStyles((colors) => ({
     borderRadius: RADIUS.card,
     backgroundColor: colors.primaryContainer,
   },
+  emptyHeader: { paddingTop: SPACING.md },
   pickText: { flex: 1, gap: 2 },
 }));

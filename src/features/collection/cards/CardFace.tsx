@@ -14,6 +14,9 @@ import { CARD_COLORS, RARITY_COLORS } from '../../../theme/card-colors';
 import { ColorSchemeContext } from '../../../theme/theme';
 import { SPACING } from '../../../theme/tokens';
 
+/** Above this, a long German word is wider than the card. */
+const MAX_TITLE_SCALE = 1.6;
+
 interface CardFrameProps extends CardSize {
   rarity: Rarity;
   children: ReactNode;
@@ -59,6 +62,7 @@ export function CardFace({ card, cover, width, isCompact = false }: CardFaceProp
         <AppText
           variant={isCompact ? 'badge' : 'heading'}
           isCentered
+          maxFontSizeMultiplier={MAX_TITLE_SCALE}
           style={isCompact && styles.compactTitle}
         >
           {card.title[language]}

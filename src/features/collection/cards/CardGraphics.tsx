@@ -1,14 +1,6 @@
 import { useId, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import Svg, {
-  Defs,
-  LinearGradient,
-  Path,
-  RadialGradient,
-  Rect,
-  Stop,
-  type SvgProps,
-} from 'react-native-svg';
+import Svg, { Defs, LinearGradient, Path, RadialGradient, Rect, Stop } from 'react-native-svg';
 
 const RAY_COUNT = 18;
 
@@ -22,21 +14,16 @@ const RAYS_PATH = Array.from(
   (_, index) => `M50 50L${getRimPoint(2 * index)}L${getRimPoint(2 * index + 1)}Z`,
 ).join('');
 
-interface LayerProps extends Pick<SvgProps, 'preserveAspectRatio'> {
+interface LayerProps {
   children: ReactNode;
   style?: StyleProp<ViewStyle>;
 }
 
 /** A decorative drawing in a 100 × 100 coordinate system, stretched over its parent. */
-export function Layer({ children, style, preserveAspectRatio = 'none' }: LayerProps) {
+export function Layer({ children, style }: LayerProps) {
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.layer, style]}>
-      <Svg
-        width="100%"
-        height="100%"
-        viewBox="0 0 100 100"
-        preserveAspectRatio={preserveAspectRatio}
-      >
+      <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
         {children}
       </Svg>
     </View>

@@ -38,19 +38,21 @@ function UnlockSequence({ entries, isReplay = false, onClose }: CardUnlockOverla
       style={styles.stage}
     >
       <StatusBar style="light" />
-      {entries.length > 1 && (
-        <View style={[styles.topBar, { top }]}>
-          <AppText variant="label" color="secondaryText" maxFontSizeMultiplier={1.5}>
-            {t('cards.progress', { currentCount: index + 1, targetCount: entries.length })}
-          </AppText>
-          {!isLast && <Button variant="text" isCompact label={t('cards.skip')} onPress={onClose} />}
-        </View>
-      )}
       <ScrollView
         key={entry.card.id}
-        showsVerticalScrollIndicator={false}
+        indicatorStyle="white"
         contentContainerStyle={[styles.content, { paddingTop: top + TOUCH_TARGET }]}
       >
+        {entries.length > 1 && (
+          <View style={[styles.topBar, { top }]}>
+            <AppText variant="label" color="secondaryText" maxFontSizeMultiplier={1.5}>
+              {t('cards.progress', { currentCount: index + 1, targetCount: entries.length })}
+            </AppText>
+            {!isLast && (
+              <Button variant="text" isCompact label={t('cards.skip')} onPress={onClose} />
+            )}
+          </View>
+        )}
         <CardReveal entry={entry} title={title} />
       </ScrollView>
       <Button

@@ -31,9 +31,7 @@ export const REVEAL_EFFECTS: Record<Rarity, RevealEffects> = {
 };
 
 const ENTRANCE_MS = 380;
-const FLIP_MS = 650;
-/** From the start of the flip until the card is edge-on. */
-const HALF_FLIP_MS = 110;
+const FLIP_MS = 850;
 const BURST_MS = 1700;
 const SHINE_MS = 850;
 const SHINE_INTERVAL_MS = 2600;
@@ -68,7 +66,9 @@ export function useRevealAnimation(rarity: Rarity) {
 
     const { chargeMs } = REVEAL_EFFECTS[rarity];
     const flipTime = ENTRANCE_MS + chargeMs;
-    const burstTime = flipTime + HALF_FLIP_MS;
+    // The symmetric easing winds up, is edge-on at half time, and overshoots.
+    const flipEasing = Easing.inOut(Easing.back(1.1));
+    const burstTime = flipTime + FLIP_MS / 2;
     const runLinear = (duration: number) => withTiming(1, { duration, easing: Easing.linear });
     const shineOnce = withSequence(
       withTiming(1, { duration: SHINE_MS }),
@@ -77,9 +77,9 @@ export function useRevealAnimation(rarity: Rarity) {
 
     entrance.set(withSpring(1, { duration: ENTRANCE_MS, dampingRatio: 0.7 }));
     charge.set(withDelay(ENTRANCE_MS, runLinear(chargeMs)));
-    flip.set(withDelay(flipTime, withSpring(1, { duration: FLIP_MS, dampingRatio: 0.62 })));
+    flip.set(withDelay(flipTime, withTiming(1, { duration: FLIP_MS, easing: flipEasing })));
     burst.set(withDelay(burstTime, runLinear(BURST_MS)));
-    shine.set(withDelay(flipTime + FLIP_MS / 2, withRepeat(shineOnce, -1)));
+    shine.set(withDelay(flipTime + FLIP_MS, withRepeat(shineOnce, -1)));
     idle.set(withRepeat(runLinear(IDLE_CYCLE_MS), -1));
 
     const pulses = Array.from({ length: Math.floor(chargeMs / PULSE_INTERVAL_MS) }, (_, index) =>
