@@ -28,7 +28,7 @@ export function TierTile({ flavor, size = TIER_TILE_SIZE, children }: TierTilePr
 }
 
 const styles = StyleSheet.create({
-  tile: { overflow: 'hidden', borderRadius: RADIUS.control - 2 },
+  tile: { overflow: 'hidden', borderRadius: RADIUS.control - 2, pointerEvents: 'none' },
   image: { paddingBottom: 8, borderRadius: 0 },
   name: {
     position: 'absolute',

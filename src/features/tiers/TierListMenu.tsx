@@ -67,7 +67,7 @@ export function TierListMenu({ tierListId, tierList, onSortAll, onDelete }: Tier
           />
           {onSortAll && (
             <OptionRow
-              icon="sort-descending"
+              icon="sort-variant"
               label={t('tiers.sortAll')}
               onPress={() => {
                 closeOverlay();

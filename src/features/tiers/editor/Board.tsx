@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedRef, useAnimatedScrollHandler } from 'react-native-reanimated';
 
@@ -11,7 +12,7 @@ import type { TileActions } from './TileButton';
 import { useDragController } from './use-drag-controller';
 import { TIER_GAP } from '../../../components/TierRow';
 import type { Flavor } from '../../../domain/flavor';
-import type { FlavorRow } from '../../../domain/tier-list';
+import { countFlavors, type FlavorRow } from '../../../domain/tier-list';
 import { useFlavorIndex } from '../../../store/hooks';
 
 interface BoardProps {
@@ -23,6 +24,7 @@ interface BoardProps {
 
 /** The scrolling tiers above the pool, and the drag between them. */
 export function Board({ rows, poolFlavors, actions, onAutoFill }: BoardProps) {
+  const { t } = useTranslation();
   const { flavorsById } = useFlavorIndex();
   const { width } = useWindowDimensions();
   const values = useDragValues();
@@ -38,6 +40,7 @@ export function Board({ rows, poolFlavors, actions, onAutoFill }: BoardProps) {
     scrollRef,
     onMove: actions.onMove,
   });
+  const isUnstarted = countFlavors(rows) === 0 && poolFlavors.length > 0;
   const liftedFlavor = liftedId === null ? undefined : flavorsById.get(liftedId);
 
   return (
@@ -58,6 +61,7 @@ export function Board({ rows, poolFlavors, actions, onAutoFill }: BoardProps) {
             row={row}
             grid={grid}
             gridTop={getGridTop(grid, tileCounts, rowIndex)}
+            hint={isUnstarted && rowIndex === 0 ? t('tiers.hint') : undefined}
             values={values}
             handlers={handlers}
             actions={actions}

@@ -9,10 +9,11 @@ import type { DragValues } from './drag-values';
 import type { TileActions } from './TileButton';
 import type { DragHandlers } from './use-drag-controller';
 import { useDragGesture } from './use-drag-gesture';
+import { AppText } from '../../../components/AppText';
 import { TierRow } from '../../../components/TierRow';
 import type { FlavorRow } from '../../../domain/tier-list';
 import { createStyles } from '../../../theme/theme';
-import { RADIUS } from '../../../theme/tokens';
+import { RADIUS, SPACING } from '../../../theme/tokens';
 
 const NO_DROP_INDEX = -1;
 
@@ -21,13 +22,15 @@ interface BoardRowProps {
   grid: Grid;
   /** The distance from the top of the board's content to the row's first tile. */
   gridTop: number;
+  /** Shown in the row, which has to be empty, until a drag starts. */
+  hint: string | undefined;
   values: DragValues;
   handlers: DragHandlers;
   actions: TileActions;
 }
 
 /** A tier whose tiles can be dragged, and which previews the drop of one. */
-export function BoardRow({ row, grid, gridTop, values, handlers, actions }: BoardRowProps) {
+export function BoardRow({ row, grid, gridTop, hint, values, handlers, actions }: BoardRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { draggedId, target, scrollOffset } = values;
@@ -50,6 +53,8 @@ export function BoardRow({ row, grid, gridTop, values, handlers, actions }: Boar
   const outlineStyle = useAnimatedStyle(() => ({
     opacity: dropIndex.get() === NO_DROP_INDEX ? 0 : 1,
   }));
+
+  const hintStyle = useAnimatedStyle(() => ({ opacity: draggedId.get() === null ? 1 : 0 }));
 
   const dropSlotStyle = useAnimatedStyle(() => {
     const { x, y, scale } = getSlot(grid, preview.get().size, Math.max(0, dropIndex.get()));
@@ -87,6 +92,13 @@ export function BoardRow({ row, grid, gridTop, values, handlers, actions }: Boar
                   dropSlotStyle,
                 ]}
               />
+              {hint !== undefined && (
+                <Animated.View style={[styles.hint, hintStyle]}>
+                  <AppText variant="secondary" isCentered maxFontSizeMultiplier={1.2}>
+                    {hint}
+                  </AppText>
+                </Animated.View>
+              )}
               {flavors.map((flavor, index) => (
                 <BoardTile
                   key={flavor.id}
@@ -110,6 +122,7 @@ export function BoardRow({ row, grid, gridTop, values, handlers, actions }: Boar
 
 const useStyles = createStyles((colors) => ({
   fill: { flex: 1 },
+  hint: { flex: 1, justifyContent: 'center', paddingHorizontal: SPACING.md },
   dropSlot: {
     position: 'absolute',
     borderRadius: RADIUS.control - 2,

@@ -101,11 +101,6 @@ export function Pool({ rows, flavors, grid, values, handlers, actions, onAutoFil
           style={styles.tonalButton}
         />
       </View>
-      {countFlavors(rows) === 0 && results.length > 0 && !isLargeText && (
-        <AppText variant="secondary" style={styles.hint}>
-          {t('tiers.hint')}
-        </AppText>
-      )}
       {results.length > 0 ? (
         <PoolStrip
           // The best match and an added flavor come first, so the strip returns to its start.
@@ -138,11 +133,11 @@ export function Pool({ rows, flavors, grid, values, handlers, actions, onAutoFil
 const useStyles = createStyles((colors) => ({
   pool: {
     gap: SPACING.sm,
-    paddingTop: SPACING.sm,
+    paddingTop: SPACING.md,
     borderTopLeftRadius: CORNER_RADIUS,
     borderTopRightRadius: CORNER_RADIUS,
     backgroundColor: colors.surface,
-    boxShadow: SHADOWS.card,
+    boxShadow: `0 -1px 0 ${colors.divider}, ${SHADOWS.floating}`,
   },
   line: {
     flexDirection: 'row',
@@ -151,7 +146,6 @@ const useStyles = createStyles((colors) => ({
     paddingHorizontal: SPACING.lg,
   },
   fill: { flex: 1 },
-  hint: { paddingHorizontal: SPACING.lg },
   tonalButton: { backgroundColor: colors.primaryContainer },
   outline: {
     borderTopLeftRadius: CORNER_RADIUS,

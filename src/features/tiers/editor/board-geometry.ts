@@ -11,8 +11,6 @@ export const BOARD_TOP_PADDING = SPACING.xs;
 /** The distance from the board's left edge to the first tile of a row. */
 export const GRID_LEFT = BOARD_PADDING + TIER_LABEL_WIDTH + TIER_GAP;
 
-const MAX_TILE_SIZE = 70;
-
 /** A drop in the gap between two tiles, or this close before it, lands between them. */
 const GAP_TOLERANCE = 8;
 
@@ -40,7 +38,7 @@ export interface RowSize {
 export function createGrid(boardWidth: number): Grid {
   const gridWidth = boardWidth - GRID_LEFT - BOARD_PADDING;
   const columnCount = Math.max(1, Math.floor(gridWidth / TIER_TILE_SIZE));
-  const tileSize = Math.min(MAX_TILE_SIZE, Math.floor(gridWidth / columnCount) - TIER_GAP);
+  const tileSize = Math.min(TIER_TILE_SIZE, Math.floor(gridWidth / columnCount) - TIER_GAP);
   return { columnCount, tileSize, pitch: tileSize + TIER_GAP };
 }
 
