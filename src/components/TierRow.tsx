@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import Animated from 'react-native-reanimated';
 
 import { AppText } from './AppText';
 import { TIER_TILE_SIZE } from './TierTile';
@@ -17,26 +18,29 @@ interface TierRowProps {
   tier: Tier;
   /** The size of the tiles in `children`, which an empty row is as high as. */
   tileSize?: number;
+  letterStyle?: ComponentProps<typeof Animated.View>['style'];
   children?: ReactNode;
 }
 
 /** A tier's colored letter beside its tiles, which wrap. */
-export function TierRow({ tier, tileSize = TIER_TILE_SIZE, children }: TierRowProps) {
+export function TierRow({ tier, tileSize = TIER_TILE_SIZE, letterStyle, children }: TierRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
     <View style={[styles.row, { minHeight: tileSize + 2 * TIER_GAP }]}>
       <View style={[styles.label, { backgroundColor: TIER_COLORS[tier] }]}>
-        <AppText
-          role="heading"
-          aria-label={t('flavor.tier', { tier })}
-          variant="heading"
-          color="onAccent"
-          maxFontSizeMultiplier={1.5}
-          style={styles.letter}
-        >
-          {tier}
-        </AppText>
+        <Animated.View style={letterStyle}>
+          <AppText
+            role="heading"
+            aria-label={t('flavor.tier', { tier })}
+            variant="heading"
+            color="onAccent"
+            maxFontSizeMultiplier={1.5}
+            style={styles.letter}
+          >
+            {tier}
+          </AppText>
+        </Animated.View>
       </View>
       <View style={styles.tiles}>{children}</View>
     </View>

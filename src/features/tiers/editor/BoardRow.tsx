@@ -3,7 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 
-import { getGridHeight, getSlot, GRID_LEFT, type Grid, type Point } from './board-geometry';
+import {
+  getGridHeight,
+  getLetterOffset,
+  getSlot,
+  GRID_LEFT,
+  type Grid,
+  type Point,
+} from './board-geometry';
 import { BoardTile, type RowPreview } from './BoardTile';
 import type { DragValues } from './drag-values';
 import type { TileActions } from './TileButton';
@@ -33,7 +40,7 @@ interface BoardRowProps {
 export function BoardRow({ row, grid, gridTop, hint, values, handlers, actions }: BoardRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { draggedId, target, scrollOffset } = values;
+  const { draggedId, target, scrollOffset, viewportHeight } = values;
   const { tier, flavors } = row;
   const flavorIds = flavors.map((flavor) => flavor.id);
 
@@ -53,6 +60,12 @@ export function BoardRow({ row, grid, gridTop, hint, values, handlers, actions }
   const outlineStyle = useAnimatedStyle(() => ({
     opacity: dropIndex.get() === NO_DROP_INDEX ? 0 : 1,
   }));
+
+  const letterStyle = useAnimatedStyle(() => {
+    const top = gridTop - scrollOffset.get();
+    const offset = getLetterOffset(grid, flavorIds.length, top, viewportHeight.get());
+    return { transform: [{ translateY: offset }] };
+  });
 
   const hintStyle = useAnimatedStyle(() => ({ opacity: draggedId.get() === null ? 1 : 0 }));
 
@@ -80,7 +93,7 @@ export function BoardRow({ row, grid, gridTop, hint, values, handlers, actions }
 
   return (
     <View>
-      <TierRow tier={tier} tileSize={grid.tileSize}>
+      <TierRow tier={tier} tileSize={grid.tileSize} letterStyle={letterStyle}>
         <View style={styles.fill}>
           <GestureDetector gesture={gesture}>
             <View collapsable={false} style={{ height: getGridHeight(grid, flavors.length) }}>

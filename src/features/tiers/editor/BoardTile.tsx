@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming, type DerivedValue } from 'react-native-reanimated';
 
@@ -22,8 +23,8 @@ interface BoardTileProps {
   actions: TileActions;
 }
 
-/** A placed tile, which slides to its slot in `preview`. */
-export function BoardTile({
+/** A placed tile, which slides to its slot in `preview`. A move renders only the shifted tiles. */
+export const BoardTile = memo(function BoardTile({
   flavor,
   index,
   location,
@@ -55,6 +56,6 @@ export function BoardTile({
       <TileButton flavor={flavor} size={grid.tileSize} location={location} actions={actions} />
     </Animated.View>
   );
-}
+});
 
 const styles = StyleSheet.create({ tile: { position: 'absolute' } });

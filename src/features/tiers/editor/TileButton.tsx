@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { LONG_PRESS_MS } from './use-drag-gesture';
 import { TierTile } from '../../../components/TierTile';
 import { Touchable } from '../../../components/Touchable';
 import type { Flavor } from '../../../domain/flavor';
@@ -26,6 +27,9 @@ export function TileButton({ flavor, size, location, actions }: TileButtonProps)
     <Touchable
       label={[flavor.name, flavor.brandName, location].filter(Boolean).join(', ')}
       onPress={() => actions.onPress(flavor)}
+      // A long press belongs to the drag gesture; handling it keeps its release from being a tap.
+      onLongPress={() => {}}
+      delayLongPress={LONG_PRESS_MS}
       accessibilityActions={TIERS.map((tier) => ({
         name: tier,
         label: t('tiers.move.toTier', { tier }),

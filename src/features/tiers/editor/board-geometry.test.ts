@@ -3,7 +3,9 @@ import {
   findRowIndex,
   findSlotIndex,
   getAutoScrollSpeed,
+  getGridHeight,
   getGridTop,
+  getLetterOffset,
   getSlot,
 } from './board-geometry';
 
@@ -68,6 +70,12 @@ describe('findRowIndex', () => {
   ])('%s', (_, contentY, expectedIndex) => {
     expect(findRowIndex(GRID, tileCounts, contentY)).toBe(expectedIndex);
   });
+});
+
+test('the letter of a row that is higher than the viewport stays in the middle of the viewport', () => {
+  const [tileCount, gridTop, viewportHeight] = [60, -100, 500];
+  const rowCenter = gridTop + getGridHeight(GRID, tileCount) / 2;
+  expect(rowCenter + getLetterOffset(GRID, tileCount, gridTop, viewportHeight)).toBe(250);
 });
 
 test.each([

@@ -115,6 +115,24 @@ export function findRowIndex(grid: Grid, tileCounts: number[], contentY: number)
   return rowIndex;
 }
 
+/**
+ * The vertical translation that centers a row's letter on the visible part of its grid.
+ * `gridTop` is relative to the viewport.
+ */
+export function getLetterOffset(
+  grid: Grid,
+  tileCount: number,
+  gridTop: number,
+  viewportHeight: number,
+): number {
+  'worklet';
+  const height = getGridHeight(grid, tileCount);
+  const hiddenAbove = Math.max(0, -gridTop);
+  const hiddenBelow = Math.max(0, gridTop + height - viewportHeight);
+  const maxOffset = (height - grid.tileSize) / 2;
+  return clampValue((hiddenAbove - hiddenBelow) / 2, -maxOffset, maxOffset);
+}
+
 /** Points per millisecond for a tile at `y`: faster nearer to an edge, and zero over the pool. */
 export function getAutoScrollSpeed(y: number, viewportHeight: number): number {
   'worklet';

@@ -4,7 +4,7 @@ import { useSharedValue } from 'react-native-reanimated';
 import type { Point } from './board-geometry';
 import type { DragHandlers, DragSource } from './use-drag-controller';
 
-const LONG_PRESS_MS = 250;
+export const LONG_PRESS_MS = 250;
 
 /**
  * The gesture of one area of tiles: a long press starts a drag, and an earlier swipe scrolls.
