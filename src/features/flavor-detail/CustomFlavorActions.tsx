@@ -61,5 +61,5 @@ export function CustomFlavorActions({ flavor }: { flavor: Flavor }) {
 
 const useStyles = createStyles((colors) => ({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  action: { flexGrow: 1, minWidth: '45%', backgroundColor: colors.surface },
+  action: { flexGrow: 1, minWidth: '48%', backgroundColor: colors.surface },
 }));

@@ -22,7 +22,12 @@ export function ScannerHeader({ hasTorch, isTorchOn, onTorchChange }: ScannerHea
   const { top } = useSafeAreaInsets();
   return (
     <View style={[styles.header, { paddingTop: top + SPACING.xs }]}>
-      <IconButton icon="close" isRaised label={t('common.close')} onPress={navigation.goBack} />
+      <IconButton
+        icon="close"
+        label={t('common.close')}
+        onPress={navigation.goBack}
+        style={{ backgroundColor: colors.raised }}
+      />
       <AppText
         variant="section"
         role="heading"
@@ -41,7 +46,7 @@ export function ScannerHeader({ hasTorch, isTorchOn, onTorchChange }: ScannerHea
             aria-checked={isTorchOn}
             label={t('scanner.torch')}
             onPress={() => onTorchChange(!isTorchOn)}
-            style={{ backgroundColor: isTorchOn ? colors.score : colors.background }}
+            style={{ backgroundColor: isTorchOn ? colors.score : colors.raised }}
           />
         )}
       </View>
@@ -95,5 +100,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.md,
   },
-  action: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
+  action: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
 });

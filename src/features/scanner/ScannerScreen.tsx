@@ -1,19 +1,17 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { BarcodeCamera } from './BarcodeCamera';
 import { CameraFailure, PermissionExplanation } from './CameraStates';
-import { FlavorSearch } from './FlavorSearch';
 import { ManualEntryBar, ScannerHeader } from './ScannerControls';
+import { SearchSheet } from './SearchSheet';
 import { TypeCodeDialog } from './TypeCodeDialog';
 import { useCameraPermission } from './use-camera-permission';
 import { Viewfinder } from './Viewfinder';
-import { Sheet } from '../../components/Sheet';
 import { lookUpBarcode, type CandidateCodes } from '../../domain/barcode';
-import { useAppNavigation, useOpenFlavor } from '../../navigation/routes';
+import { useAppNavigation } from '../../navigation/routes';
 import { useRuntime } from '../../store/hooks';
 import { trackEvent } from '../../store/usage-events';
 import { ColorSchemeContext } from '../../theme/theme';
@@ -31,26 +29,6 @@ function useOpenBarcode() {
     if (flavor) navigation.navigate('FlavorDetail', { flavorId: flavor.id, scannedCode: code });
     else navigation.navigate('AssignBarcode', { code });
   };
-}
-
-function SearchSheet({ onClose }: { onClose: () => void }) {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const openFlavor = useOpenFlavor();
-  return (
-    <Sheet isFullHeight title={t('scanner.searchTitle')} onClose={onClose}>
-      <FlavorSearch
-        onPick={(flavor) => {
-          onClose();
-          openFlavor(flavor);
-        }}
-        onCreate={(name) => {
-          onClose();
-          navigation.navigate('CustomFlavor', { name });
-        }}
-      />
-    </Sheet>
-  );
 }
 
 export function ScannerScreen() {
