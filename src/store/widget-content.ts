@@ -1,9 +1,9 @@
 import { getAppLanguage, type Runtime } from './runtime';
-import type { Flavor } from '../domain/flavor';
+import { getFlavorsWithStatus } from '../domain/collection';
+import { compareByName, type Flavor } from '../domain/flavor';
 import {
   getEpochDay,
   listDailyCandidates,
-  listFlavorsByStatus,
   selectFlavorOfTheDay,
 } from '../domain/flavor-of-the-day';
 import { getFlavorState } from '../domain/flavor-state';
@@ -59,7 +59,7 @@ export function createWidgetContent(runtime: Runtime): WidgetContent {
   const epochDays = Array.from({ length: DAILY_ENTRY_COUNT }, (_, offset) => today + offset);
   const candidates = listDailyCandidates(flavorsById, states);
   const { triedCount, totalCount } = calculateProgress(flavors, states);
-  const wishlist = listFlavorsByStatus(flavorsById, states, 'wishlist');
+  const wishlist = getFlavorsWithStatus(flavorsById, states, 'wishlist').sort(compareByName);
 
   const snapshot: WidgetSnapshot = {
     flavorOfTheDay: {

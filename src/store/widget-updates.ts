@@ -1,7 +1,7 @@
+import { readPicture } from './flavor-pictures';
 import type { Runtime } from './runtime';
 import { combineSubscriptions, subscribeDebounced } from './subscriptions';
 import { createWidgetContent, type WidgetContent } from './widget-content';
-import type { Flavor } from '../domain/flavor';
 import type { Unsubscribe } from '../services/device';
 import type { Services } from '../services/services';
 
@@ -13,13 +13,6 @@ function serializeCalls<Argument>(task: (argument: Argument) => Promise<void>) {
   return (argument: Argument) => {
     lastCall = lastCall.then(() => task(argument)).catch(() => {});
   };
-}
-
-async function readPicture({ api, images, photos }: Services, flavor: Flavor) {
-  const [photoFileName] = flavor.photoFileNames;
-  return photoFileName === undefined
-    ? images.readImage(api.serverUrl + flavor.imageUrl)
-    : photos.readPhoto(photoFileName);
 }
 
 async function updateThumbnails(services: Services, { flavorsByThumbnailName }: WidgetContent) {
