@@ -1,21 +1,19 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import type { ChartItem } from './chart-items';
 import { AppText } from '../../components/AppText';
+import { ScoreBadge } from '../../components/Badges';
 import { FlavorRow } from '../../components/FlavorRow';
-import type { Flavor } from '../../domain/flavor';
+import { Icon } from '../../components/Icon';
 import { useFormatter } from '../../i18n/hooks';
 import { useOpenFlavor } from '../../navigation/routes';
-import { useIsLargeText } from '../../theme/theme';
 import { MEDAL_COLORS } from '../../theme/chart-colors';
+import { useIsLargeText } from '../../theme/theme';
 import { RADIUS, SPACING } from '../../theme/tokens';
 
-export interface ChartItem {
-  rank: number;
-  flavor: Flavor;
-  /** Absent in Your Charts, whose rows show the user's own score. */
-  community?: { average: number; count: number };
-}
+/** Below this window width, an icon replaces the word "ratings", to leave room for the name. */
+const COMPACT_WIDTH = 360;
 
 function RankBadge({ rank }: { rank: number }) {
   const backgroundColor = MEDAL_COLORS[rank - 1];
@@ -32,29 +30,50 @@ function RankBadge({ rank }: { rank: number }) {
   );
 }
 
-export function ChartRow({ item: { rank, flavor, community } }: { item: ChartItem }) {
+function CommunityScore({ score, ratingCount }: { score: number; ratingCount: number }) {
+  const { t } = useTranslation();
+  const { formatScore, formatNumber } = useFormatter();
+  const isLargeText = useIsLargeText();
+  const isCompact = useWindowDimensions().width < COMPACT_WIDTH;
+  return (
+    <View style={isLargeText ? styles.inlineAverage : styles.average}>
+      <AppText variant="section">{formatScore(score)}</AppText>
+      <View style={styles.count}>
+        {isCompact && <Icon name="account-multiple" size={14} color="secondaryText" />}
+        <AppText variant="caption" color="secondaryText">
+          {isCompact
+            ? formatNumber(ratingCount)
+            : t('community.ratingCount', { count: ratingCount })}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+export function ChartRow({ item: { rank, flavor, score, ratingCount } }: { item: ChartItem }) {
   const { t } = useTranslation();
   const { formatScore } = useFormatter();
   const openFlavor = useOpenFlavor();
-  const isLargeText = useIsLargeText();
-  const rankLabel = t('charts.rank', { rank });
-  const rowProps = { flavor, onPress: openFlavor, leading: <RankBadge rank={rank} /> };
-  if (!community) return <FlavorRow {...rowProps} slotLabel={rankLabel} />;
-
-  const average = formatScore(community.average);
-  const countText = t('community.ratingCount', { count: community.count });
+  const labels: string[] = [t('charts.rank', { rank })];
+  if (ratingCount !== null) {
+    labels.push(
+      t('community.averageLabel', { average: formatScore(score) }),
+      t('community.ratingCount', { count: ratingCount }),
+    );
+  }
   return (
     <FlavorRow
-      {...rowProps}
-      slotLabel={`${rankLabel}, ${t('community.averageLabel', { average })}, ${countText}`}
+      flavor={flavor}
+      onPress={openFlavor}
+      leading={<RankBadge rank={rank} />}
       trailing={
-        <View style={isLargeText ? styles.inlineAverage : styles.average}>
-          <AppText variant="section">{average}</AppText>
-          <AppText variant="caption" color="secondaryText">
-            {countText}
-          </AppText>
-        </View>
+        ratingCount === null ? (
+          <ScoreBadge score={score} />
+        ) : (
+          <CommunityScore score={score} ratingCount={ratingCount} />
+        )
       }
+      slotLabel={labels.join(', ')}
     />
   );
 }
@@ -68,6 +87,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.pill,
   },
   average: { alignItems: 'flex-end', gap: 2 },
+  count: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   inlineAverage: {
     flex: 1,
     flexDirection: 'row',

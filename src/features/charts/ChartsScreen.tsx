@@ -4,10 +4,10 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { createCommunityItems, createOwnItems } from './chart-items';
+import { createCommunityItems, createOwnItems, type ChartItem } from './chart-items';
 import { CommunityEmptyState, CommunityOffState, OwnEmptyState } from './ChartEmptyState';
 import { ChartFilters } from './ChartFilters';
-import { ChartRow, type ChartItem } from './ChartRow';
+import { ChartRow } from './ChartRow';
 import { Recommendations } from './Recommendations';
 import { CHART_TABS, useChartSelection } from './use-chart-selection';
 import { useCommunityChart } from './use-community-chart';

@@ -14,6 +14,7 @@ import { useFlavorIndex } from '../../store/hooks';
 import { createStyles } from '../../theme/theme';
 import { RADIUS, SPACING } from '../../theme/tokens';
 
+const IMAGE_HEIGHT = 104;
 const MIN_WIDTH = 172;
 /** Leaves the next card visible, which shows that the row scrolls. */
 const MAX_WINDOW_FRACTION = 0.75;
@@ -34,7 +35,7 @@ export function RecommendationCard({ flavor, reasonTagId }: Recommendation) {
       onPress={() => openFlavor(flavor)}
       style={[styles.card, { maxWidth: width * MAX_WINDOW_FRACTION }]}
     >
-      <FlavorImage flavor={flavor} size={104} style={styles.image} />
+      <FlavorImage flavor={flavor} size={IMAGE_HEIGHT} style={styles.image} />
       <View style={styles.text}>
         <AppText variant="item" numberOfLines={1}>
           {flavor.name}
@@ -61,8 +62,9 @@ const useStyles = createStyles((colors) => ({
     borderRadius: RADIUS.card,
     backgroundColor: colors.surface,
   },
-  image: { width: 'auto', borderRadius: 0 },
-  text: { paddingHorizontal: SPACING.md, paddingVertical: 10 },
+  // Out of the flow, so that only the text determines the card's width.
+  image: { position: 'absolute', width: '100%', borderRadius: 0 },
+  text: { marginTop: IMAGE_HEIGHT, paddingHorizontal: SPACING.md, paddingVertical: 10 },
   reason: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, marginTop: SPACING.xs },
   reasonText: { flexShrink: 1 },
 }));

@@ -34,7 +34,7 @@ export const charts = defineMessages({
   },
   de: {
     forYou: 'Für dich',
-    reason: 'Du magst: {{tag}}',
+    reason: 'Weil du {{tag}} magst',
     needsRatings: 'Bewerte 3 Sorten, um Vorschläge zu bekommen',
     ratingProgress: '{{count, number}} von 3 bewertet',
     noSuggestions: 'Gerade keine Vorschläge',
@@ -65,7 +65,7 @@ export const charts = defineMessages({
   },
   es: {
     forYou: 'Para ti',
-    reason: 'Te gusta: {{tag}}',
+    reason: 'Según tus gustos: {{tag}}',
     needsRatings: 'Valora 3 sabores para recibir sugerencias',
     ratingProgress: '{{count, number}} de 3 valorados',
     noSuggestions: 'Ahora no hay sugerencias',
@@ -96,7 +96,7 @@ export const charts = defineMessages({
   },
   nl: {
     forYou: 'Voor jou',
-    reason: 'Je houdt van: {{tag}}',
+    reason: 'Omdat je van {{tag}} houdt',
     needsRatings: 'Beoordeel 3 smaken voor suggesties',
     ratingProgress: '{{count, number}} van 3 beoordeeld',
     noSuggestions: 'Nu geen suggesties',
@@ -127,7 +127,7 @@ export const charts = defineMessages({
   },
   ca: {
     forYou: 'Per a tu',
-    reason: 'T’agrada: {{tag}}',
+    reason: 'Pels teus gustos: {{tag}}',
     needsRatings: 'Valora 3 sabors per rebre suggeriments',
     ratingProgress: '{{count, number}} de 3 valorats',
     noSuggestions: 'Ara no hi ha suggeriments',
