@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { CountGrid } from './CountGrid';
+import { BackupContents } from './BackupContents';
 import { ImportSheet } from './ImportSheet';
 import { useBackupActions } from './use-backup-actions';
 import { Button } from '../../components/Button';
@@ -10,7 +9,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Screen, StackHeader } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SettingsGroup, SettingsRow } from '../../components/Settings';
-import { getPhotoFileNames, selectBackupRecords } from '../../domain/backup/archive';
+import { selectBackupRecords } from '../../domain/backup/archive';
 import { useRecords } from '../../store/hooks';
 
 export function BackupScreen() {
@@ -42,14 +41,7 @@ export function BackupScreen() {
           </EmptyState>
         ) : (
           <>
-            <View>
-              <EmptyState
-                illustration="backup"
-                title={t('backup.heading')}
-                message={t('backup.explanation')}
-              />
-              <CountGrid records={records} photoCount={getPhotoFileNames(records).length} />
-            </View>
+            <BackupContents records={records} />
             <Button
               icon="export-variant"
               label={t('backup.create')}

@@ -33,7 +33,7 @@ export function CountGrid({
   return (
     <Panel style={styles.grid}>
       {COUNT_NAMES.map((name) => {
-        const label = t(`backup.count.${name}`);
+        const label = t(`backup.count.${name}`, { count: counts[name] });
         const count = formatter.formatNumber(counts[name]);
         return (
           <View

@@ -24,7 +24,7 @@ export function SyncStatusPanel() {
   return (
     <View>
       <EmptyState
-        illustration={failure && !isOff ? 'offline' : 'cloud'}
+        illustration={failure && failure !== 'noConsent' ? 'offline' : 'cloud'}
         title={headline}
         message={failure ? `${reason}. ${t(`sync.advice.${failure}`)}` : (lastSync ?? undefined)}
       >

@@ -37,7 +37,7 @@ export const sync = defineMessages({
       newerFormat: 'Another device has a newer Sipdex. Update this one to get its changes.',
       damaged: 'Another device’s data can’t be read. Open Sipdex there to send it again.',
     },
-    includedTitle: 'On all your devices',
+    includedTitle: 'What syncs',
     included: 'Ratings, notes, your collection, custom flavors, tier lists and cards',
     excludedTitle: 'Only on this device',
     excluded: 'Your photos and recently viewed flavors',
@@ -107,7 +107,7 @@ export const sync = defineMessages({
       damaged:
         'Die Daten eines anderen Geräts sind nicht lesbar. Öffne Sipdex dort, um sie neu zu senden.',
     },
-    includedTitle: 'Auf all deinen Geräten',
+    includedTitle: 'Was synchronisiert wird',
     included: 'Bewertungen, Notizen, Sammlung, eigene Sorten, Tierlisten und Karten',
     excludedTitle: 'Nur auf diesem Gerät',
     excluded: 'Deine Fotos und zuletzt angesehene Sorten',
@@ -178,7 +178,7 @@ export const sync = defineMessages({
       damaged:
         'No se pueden leer los datos de otro dispositivo. Abre Sipdex allí para reenviarlos.',
     },
-    includedTitle: 'En todos tus dispositivos',
+    includedTitle: 'Qué se sincroniza',
     included: 'Valoraciones, notas, colección, sabores propios, listas de niveles y cartas',
     excludedTitle: 'Solo en este dispositivo',
     excluded: 'Tus fotos y los sabores vistos hace poco',
@@ -250,7 +250,7 @@ export const sync = defineMessages({
       damaged:
         'De gegevens van een ander apparaat zijn onleesbaar. Open Sipdex daar om ze opnieuw te sturen.',
     },
-    includedTitle: 'Op al je apparaten',
+    includedTitle: 'Wat wordt gesynchroniseerd',
     included: 'Beoordelingen, notities, collectie, eigen smaken, tierlijsten en kaarten',
     excludedTitle: 'Alleen op dit apparaat',
     excluded: 'Je foto’s en recent bekeken smaken',
@@ -322,7 +322,7 @@ export const sync = defineMessages({
       damaged:
         'No es poden llegir les dades d’un altre dispositiu. Obre-hi Sipdex per tornar-les a enviar.',
     },
-    includedTitle: 'A tots els teus dispositius',
+    includedTitle: 'Què se sincronitza',
     included: 'Valoracions, notes, col·lecció, sabors propis, llistes de nivells i cartes',
     excludedTitle: 'Només en aquest dispositiu',
     excluded: 'Les teves fotos i els sabors vistos fa poc',
