@@ -154,6 +154,12 @@ test('records from a device with a fast clock are deleted too', async () => {
   expect(getRecordKeys(tablet)).toEqual(['settings:shared']);
 });
 
+test('a damaged cloud file is removed', async () => {
+  files.set('state-retired.json', '{"records":[{"id":"secret');
+  await deleteOnPhone();
+  expect(files.has('state-retired.json')).toBe(false);
+});
+
 test('recently viewed is cleared', async () => {
   addRecentlyViewed(phone.deviceValues, 'mango');
   await deleteOnPhone();

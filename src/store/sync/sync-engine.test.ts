@@ -157,8 +157,12 @@ describe('scheduling', () => {
     expect(files.get(getStateFileName(phone))).toContain('mango');
   });
 
-  test('an unchanged state is not uploaded again', async () => {
-    await syncInOrder(phone, phone);
+  test('an unchanged state is not uploaded again after a restart', async () => {
+    phone.records.write([buildRatingChange('peach', 2), buildRatingChange('mango', 9)]);
+    await syncInOrder(phone);
+    const { storage } = phone.services;
+    storage.entries = new Map([...storage.entries].reverse());
+    await syncInOrder(await loadRuntime(phone.services));
     expect(phone.services.cloud.writeFile).toHaveBeenCalledTimes(1);
   });
 
