@@ -1,5 +1,4 @@
 import { act, render, userEvent } from '@testing-library/react-native';
-import { Linking } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -25,7 +24,7 @@ export async function renderApp({
 } = {}) {
   const runtime = await createTestRuntime({ services, changes });
   runtime.deviceValues.set(INTRODUCTION_SEEN, isIntroductionSeen);
-  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`sipdex://${path}`);
+  services.device.takeInitialUrl.mockReturnValueOnce(`sipdex://${path}`);
   const { unmount } = await render(
     <GestureHandlerRootView>
       <SafeAreaProvider>

@@ -10,6 +10,8 @@ export function createDevice(): Device {
   return {
     appVersion: 'preview',
     getLanguageTags: () => [...navigator.languages],
+    // In a browser, React Navigation reads the address bar instead.
+    takeInitialUrl: () => null,
     subscribeToForeground(listener) {
       const notify = () => listener(document.visibilityState === 'visible');
       document.addEventListener('visibilitychange', notify);

@@ -68,7 +68,7 @@ export function Navigation() {
   return (
     <NavigationContainer
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
-      linking={createLinking(api.serverUrl)}
+      linking={{ ...createLinking(api.serverUrl), getInitialURL: device.takeInitialUrl }}
       onReady={device.hideSplashScreen}
     >
       <OverlayProvider>

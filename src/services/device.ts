@@ -7,6 +7,8 @@ export interface Device {
   appVersion: string;
   /** BCP 47 tags in the user's order of preference. */
   getLanguageTags(): string[];
+  /** The link that opened the app. Null from the second call on, so a retry starts at the tabs. */
+  takeInitialUrl(): string | null;
   subscribeToForeground(listener: (isForeground: boolean) => void): Unsubscribe;
   /** While subscribed, the newest listener receives Android's back button instead of navigation. */
   subscribeToBackButton(listener: () => void): Unsubscribe;

@@ -11,6 +11,7 @@ export function createFakeDevice() {
     appVersion: '1.2.3',
     languageTags: ['en-GB'],
     getLanguageTags: () => device.languageTags,
+    takeInitialUrl: jest.fn(() => null),
     subscribeToForeground: (listener) => subscribe(foregroundListeners, listener),
     subscribeToBackButton: (listener) => subscribe(backListeners, listener),
     setAppearance: jest.fn(),

@@ -1,5 +1,6 @@
 import Constants from 'expo-constants';
 import * as Haptics from 'expo-haptics';
+import { clearInitialURL, getLinkingURL } from 'expo-linking';
 import { getLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
 import { Appearance, AppState, BackHandler } from 'react-native';
@@ -17,6 +18,12 @@ export function createDevice(): Device {
   return {
     appVersion: Constants.expoConfig?.version ?? '',
     getLanguageTags: () => getLocales().map((locale) => locale.languageTag),
+    takeInitialUrl() {
+      // Unlike React Native's Linking, this includes a link that Siri opens just after launch.
+      const url = getLinkingURL();
+      clearInitialURL();
+      return url;
+    },
     subscribeToForeground(listener) {
       const subscription = AppState.addEventListener('change', (state) =>
         listener(state === 'active'),
