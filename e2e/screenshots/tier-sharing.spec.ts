@@ -38,7 +38,7 @@ captureState('tier-export-failed', async ({ page, openApp, t }) => {
 
 captureState('tier-export-deleted', async ({ page, openApp, t }) => {
   await openApp('/tiers/unknown/export');
-  await expect(page.getByText(t('tierSharing.image.emptyTitle'))).toBeVisible();
+  await expect(page.getByText(t('tiers.missingTitle'))).toBeVisible();
 });
 
 captureState('tier-share-notice', async ({ page, openApp, t }) => {

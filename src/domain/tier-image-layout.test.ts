@@ -96,6 +96,11 @@ test('150 flavors fit into one full image', () => {
   expect(layOutTierImage(buildFlavorRows(LARGE_LIST), 'full')).toHaveLength(1);
 });
 
+test('tiles shrink so that an empty last tier stays on the page', () => {
+  const [page] = layOutTierImage(buildFlavorRows({ S: 3, A: 3, C: 1, D: 1 }), 'post');
+  expect(page.rows.map((row) => row.tier)).toEqual(TIERS);
+});
+
 test('a post holds one line in each of the six tiers', () => {
   const rows = buildFlavorRows(Object.fromEntries(TIERS.map((tier) => [tier, 7])));
   expect(layOutTierImage(rows, 'post')).toHaveLength(1);

@@ -100,8 +100,7 @@ function paginateRows(rows: readonly FlavorRow[], grid: Grid, maxHeight: number)
       }
     }
   }
-  // Empty tiers alone are not worth a page of their own.
-  return pages.length > 0 && countFlavors(page) === 0 ? pages : [...pages, page];
+  return [...pages, page];
 }
 
 /** Positions `rows` from `top` downwards, each `extraHeight` taller than its tiles require. */
@@ -140,7 +139,10 @@ export function layOutTierImage(
     .map((grid) => ({ grid, pages: paginateRows(rows, grid, maxRowsHeight) }))
     .reduce((best, candidate) => (candidate.pages.length < best.pages.length ? candidate : best));
 
-  return pages.map((pageRows) => {
+  // Empty tiers at the end of a paginated list are not worth a page of their own.
+  const visiblePages = pages.filter((pageRows, index) => index === 0 || countFlavors(pageRows) > 0);
+
+  return visiblePages.map((pageRows) => {
     const unusedHeight = maxRowsHeight - getRowsHeight(pageRows, grid);
     const shouldFillPage = format !== 'full' && pages.length === 1;
     const extraHeight = shouldFillPage ? Math.floor(unusedHeight / pageRows.length) : 0;

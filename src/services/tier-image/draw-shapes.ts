@@ -46,12 +46,13 @@ export function drawImage(
   frame: Frame,
   fit: 'contain' | 'cover',
 ): void {
-  const source = { x: 0, y: 0, width: image.width(), height: image.height() };
-  const scales = [frame.width / source.width, frame.height / source.height];
+  const [width, height] = [image.width(), image.height()];
+  const scales = [frame.width / width, frame.height / height];
   const scale = fit === 'contain' ? Math.min(...scales) : Math.max(...scales);
-  const [width, height] = [source.width * scale, source.height * scale];
-  const x = frame.x + (frame.width - width) / 2;
-  const y = frame.y + (frame.height - height) / 2;
-  const destination = { x, y, width, height };
-  canvas.drawImageRectOptions(image, source, destination, FilterMode.Linear, MipmapMode.Linear);
+  // A transform, because drawing into a rectangle ignores mipmaps and leaves jagged edges.
+  canvas.save();
+  canvas.translate(frame.x + frame.width / 2, frame.y + frame.height / 2);
+  canvas.scale(scale, scale);
+  canvas.drawImageOptions(image, -width / 2, -height / 2, FilterMode.Linear, MipmapMode.Linear);
+  canvas.restore();
 }

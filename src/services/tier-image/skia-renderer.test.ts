@@ -98,7 +98,7 @@ test.each([LONG_TITLE, '<script>', '"><img', '👩‍👩‍👧 ❤️ 🇪🇸
 );
 
 test('a long word shrinks instead of breaking', async () => {
-  const { paragraphs } = await renderPage(layOutFlavor('Wassermelonen'));
+  const { paragraphs } = await renderPage(layOutFlavor('Wassermeloneneis'));
   expect(paragraphs.at(-1).lineCount).toBe(1);
 });
 

@@ -62,6 +62,7 @@ export function SharedTierListView({ list }: { list: SharedTierList }) {
             {' · '}
             {formatDate(Date.parse(list.createdAt))}
           </AppText>
+          <AppText variant="secondary">{t('tierSharing.viewer.scoreHint')}</AppText>
         </View>
         <View style={styles.rows}>
           {rows.map(({ tier, flavors }) => (
@@ -76,11 +77,11 @@ export function SharedTierListView({ list }: { list: SharedTierList }) {
             </TierRow>
           ))}
         </View>
-        <AppText variant="secondary">
-          {t('tierSharing.viewer.scoreHint')}
-          {foreignFlavors.size > 0 &&
-            ` ${t('tierSharing.viewer.customFlavors', { count: foreignFlavors.size })}`}
-        </AppText>
+        {foreignFlavors.size > 0 && (
+          <AppText variant="secondary">
+            {t('tierSharing.viewer.customFlavors', { count: foreignFlavors.size })}
+          </AppText>
+        )}
       </ScrollContent>
       <BottomBar>
         <Button icon="content-copy" label={t('tierSharing.viewer.saveCopy')} onPress={saveCopy} />

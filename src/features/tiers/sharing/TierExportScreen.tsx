@@ -29,7 +29,7 @@ export function TierExportScreen({ route }: ScreenProps<'TierExport'>) {
         <ScrollContent>
           <EmptyState
             illustration="medal"
-            title={t('tierSharing.image.emptyTitle')}
+            title={t(list ? 'tierSharing.image.emptyTitle' : 'tiers.missingTitle')}
             message={t(list ? 'tierSharing.emptyHint' : 'tiers.missingMessage')}
           >
             <Button label={t('common.back')} onPress={navigation.goBack} />
