@@ -5,7 +5,7 @@ import type { Unsubscribe } from '../services/device';
 
 const PREFETCH_DELAY_MS = 2_000;
 
-/** Keeps the artwork of every flavor in the user's records in the disk cache, for offline use. */
+/** Keeps the artwork of the user's flavors and of all cards in the disk cache, for offline use. */
 export function startArtworkPrefetch({
   records,
   flavors,
@@ -19,6 +19,7 @@ export function startArtworkPrefetch({
     const flavorIds = new Set([
       ...[...flavorState].filter(([, state]) => hasUserData(state)).map(([id]) => id),
       ...[...tierList.values()].flatMap((list) => list.rows.flatMap((row) => row.flavorIds)),
+      ...catalog.getState().catalog.cards.flatMap((card) => card.flavorId ?? []),
     ]);
     const urls = [...flavorIds]
       .flatMap((id) => flavors.getState().flavorsById.get(id)?.imageUrl ?? [])
