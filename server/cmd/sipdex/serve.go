@@ -5,8 +5,10 @@ import (
 	"errors"
 	"fmt"
 	"log/slog"
+	"math"
 	"net"
 	"net/http"
+	"runtime/debug"
 	"sync"
 	"time"
 
@@ -27,9 +29,12 @@ const (
 	idleTimeout     = 2 * time.Minute
 	shutdownTimeout = 15 * time.Second
 	maxHeaderBytes  = 16 << 10
+	// The executable adds 40 MB. Without a limit, the garbage of renders takes the process past 200 MB.
+	defaultMemoryLimit = 128 << 20
 )
 
 func serve(ctx context.Context, app application) error {
+	setDefaultMemoryLimit()
 	var background sync.WaitGroup
 	defer background.Wait()
 	ctx, cancel := context.WithCancel(ctx)
@@ -71,6 +76,13 @@ func serve(ctx context.Context, app application) error {
 		return err
 	}
 	return listenUntilCanceled(ctx, app, router)
+}
+
+// setDefaultMemoryLimit sets the garbage collector's soft limit, unless GOMEMLIMIT has set one.
+func setDefaultMemoryLimit() {
+	if currentLimit := debug.SetMemoryLimit(-1); currentLimit == math.MaxInt64 {
+		debug.SetMemoryLimit(defaultMemoryLimit)
+	}
 }
 
 // listenUntilCanceled lets requests in progress finish before it returns.
