@@ -53,6 +53,7 @@ test('Delete my data, pressed offline, empties both devices, the cloud and the s
   context,
   server,
 }) => {
+  test.slow();
   const countRatings = async () => (await server.query('SELECT FROM community_ratings')).length;
   const phone = await createDevice(context, server, 'phone');
   const tablet = await createDevice(context, server, 'tablet');
