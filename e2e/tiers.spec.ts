@@ -7,12 +7,10 @@ import {
   getPoolTiles,
   liftTile,
   movePointer,
+  openLargeList,
 } from './support/tier-drag';
 
 const COLLECTION = { demo: 'collection' };
-
-/** The list demo-1 of this collection has 150 flavors. */
-const COLLECTOR = { demo: 'collector' };
 
 const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
@@ -80,7 +78,7 @@ test('a drag to an F row that is off screen scrolls, and the flavor appears once
   page,
   openApp,
 }) => {
-  await openApp('/tiers/demo-1', COLLECTOR);
+  await openLargeList(page, openApp);
   const tile = getPlacedTiles(page, 'S').first();
   const flavorLabel = await getFlavorLabel(tile);
   const lastTile = getPlacedTiles(page, 'F').last();

@@ -1,6 +1,6 @@
 import { expect } from '../support/fixtures';
 import { captureState } from '../support/screenshots';
-import { getCenter, liftTile, movePointer } from '../support/tier-drag';
+import { getCenter, liftTile, movePointer, openLargeList } from '../support/tier-drag';
 
 const DEMO = { demo: 'collection' };
 
@@ -48,7 +48,7 @@ captureState('tier-editor-new', async ({ page, openApp, t }) => {
 });
 
 captureState('tier-editor-no-match', async ({ page, openApp, t }) => {
-  await openApp('/tiers/demo-1', { demo: 'collector' });
+  await openLargeList(page, openApp);
   await page.getByRole('searchbox', { name: t('tiers.pool.search') }).fill('xyzzy');
   await expect(page.getByText(t('tiers.pool.noMatch'))).toBeVisible();
 });

@@ -5,6 +5,13 @@ export async function getCenter(locator) {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
+/** Opens the demo collector's list of 150 flavors from the Tiers tab. */
+export async function openLargeList(page, openApp) {
+  await openApp('/tiers', { demo: 'collector' });
+  await page.getByRole('button', { name: /^Summer 2027, / }).click();
+  await page.getByTestId('tier-board').waitFor();
+}
+
 /** Presses the center of `tile` until it lifts, and leaves the button down. */
 export async function liftTile(page, tile) {
   await tile.hover();
