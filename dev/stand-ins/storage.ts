@@ -67,6 +67,6 @@ export function createImageCache(): ImageCache {
   }
   return {
     readImage,
-    prefetchImages: async (urls) => (await Promise.all(urls.map(readImage))).every(Boolean),
+    prefetchImage: async (url) => (await readImage(url)) !== null,
   };
 }

@@ -33,7 +33,6 @@ export function showHomeScreen(
   root ??= createRoot(document.body.appendChild(document.createElement('div')));
   root.render(
     <section
-      aria-label="Home screen"
       style={{
         position: 'fixed',
         inset: 0,

@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -32,6 +32,7 @@ export function Sheet({ title, onClose, header, isFullHeight = false, children }
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   useAnnouncement(title);
 
   const titleRow = (
@@ -68,7 +69,8 @@ export function Sheet({ title, onClose, header, isFullHeight = false, children }
         style={styles.sheet}
       >
         {isFullHeight ? (
-          <View role="dialog" aria-label={title} style={styles.fill}>
+          // The sheet has no height until it is measured, and an unbounded list renders every row.
+          <View role="dialog" aria-label={title} style={[styles.fill, { maxHeight: height }]}>
             {titleRow}
             {children}
           </View>

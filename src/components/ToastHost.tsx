@@ -8,11 +8,11 @@ import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 import { useAnnouncement } from './use-announcement';
 import { useRuntime } from '../store/hooks';
+import { UNDO_DURATION_MS } from '../store/toast-store';
 import { createStyles } from '../theme/theme';
 import { RADIUS, SHADOWS, SPACING, TOUCH_TARGET } from '../theme/tokens';
 
 const MESSAGE_DURATION_MS = 4_000;
-export const UNDO_DURATION_MS = 10_000;
 
 /** Keeps the toast above the tab bar and a screen's bottom bar. */
 const BOTTOM_OFFSET = 84;

@@ -31,7 +31,7 @@ export function compareText(left: string, right: string): number {
 
 /** The first letters of the first two words, in upper case. */
 export function getInitials(name: string): string {
-  const words = name.trim().split(/\s+/).slice(0, 2);
+  const words = name.replace(IGNORED_CHARACTERS, '').split(SEPARATORS).filter(Boolean).slice(0, 2);
   return words.map((word) => [...word][0]?.toUpperCase() ?? '').join('');
 }
 

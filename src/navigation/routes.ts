@@ -1,4 +1,8 @@
-import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import {
+  useNavigation,
+  type NavigatorScreenParams,
+  type RouteProp,
+} from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 
 import type { Flavor } from '../domain/flavor';
@@ -33,8 +37,10 @@ export type StackParams = {
   About: undefined;
 };
 
-export interface ScreenProps<Name extends keyof (StackParams & TabParams)> {
-  route: { params: (StackParams & TabParams)[Name] };
+type RouteParams = StackParams & TabParams;
+
+export interface ScreenProps<Name extends keyof RouteParams> {
+  route: RouteProp<RouteParams, Name>;
 }
 
 export function useAppNavigation() {

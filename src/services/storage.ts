@@ -25,8 +25,8 @@ export interface PhotoStore {
 
 /** The disk cache of the server's images, by absolute URL. */
 export interface ImageCache {
-  /** Resolves to whether every image is cached. */
-  prefetchImages(urls: string[]): Promise<boolean>;
+  /** Resolves to whether the image is cached. */
+  prefetchImage(url: string): Promise<boolean>;
   /** Downloads the image if it is not cached. Resolves to null if that fails. */
   readImage(url: string): Promise<Uint8Array | null>;
 }

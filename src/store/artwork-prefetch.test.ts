@@ -19,14 +19,14 @@ test("prefetches the artwork of the user's flavors once", async () => {
   await jest.runAllTimersAsync();
   await catalog.refresh();
   await jest.runAllTimersAsync();
-  expect(services.images.prefetchImages.mock.calls).toEqual([[[PEACH_URL]]]);
+  expect(services.images.prefetchImage.mock.calls).toEqual([[PEACH_URL]]);
 });
 
 test('repeats a failed prefetch after the next catalog refresh', async () => {
   const { catalog, services } = await startWithWishlist();
-  services.images.prefetchImages.mockResolvedValueOnce(false);
+  services.images.prefetchImage.mockResolvedValueOnce(false);
   await jest.runAllTimersAsync();
   await catalog.refresh();
   await jest.runAllTimersAsync();
-  expect(services.images.prefetchImages).toHaveBeenCalledTimes(2);
+  expect(services.images.prefetchImage).toHaveBeenCalledTimes(2);
 });

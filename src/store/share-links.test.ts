@@ -3,7 +3,7 @@ import { publishSnapshot, revokeShareLinks, startShareLinkCleanup } from './shar
 import { buildLinkChange, buildRows, createSyncedDevices, syncInOrder } from '../../test/devices';
 import { createTestRuntime } from '../../test/runtime';
 import { buildListChange, LIST_ID } from '../../test/tier-sharing';
-import { UNDO_DURATION_MS } from '../components/ToastHost';
+import { UNDO_DURATION_MS } from './toast-store';
 
 const SNAPSHOT = { name: 'Summer', rows: buildRows({ S: ['lipton-peach'] }), customFlavors: [] };
 const LIST_DELETION = { kind: 'tierList', id: LIST_ID, values: null };

@@ -5,12 +5,12 @@ import type { RecordState } from './record-store';
 import type { Runtime } from './runtime';
 import { subscribeDebounced } from './subscriptions';
 import { canCreateTierList, createTierList } from './tier-list-actions';
+import { UNDO_DURATION_MS } from './toast-store';
 import { getRecordKey, isDeleted } from '../domain/records/stored-record';
 import { copySnapshot, hashSnapshot, type TierSnapshot } from '../domain/tier-snapshot';
 import type { Unsubscribe } from '../services/device';
 
-/** Longer than the Undo of a deletion is offered. */
-const CLEANUP_DELAY_MS = 12_000;
+const CLEANUP_DELAY_MS = UNDO_DURATION_MS + 2_000;
 
 /** Whether the user has confirmed the notice of what a link makes public. */
 export const SHARE_NOTICE_ACCEPTED = defineDeviceValue('shareNoticeAccepted', z.boolean(), false);

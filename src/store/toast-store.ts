@@ -1,5 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
+export const UNDO_DURATION_MS = 10_000;
+
 export interface Toast {
   message: string;
   /** Adds an Undo button. */

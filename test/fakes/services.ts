@@ -21,7 +21,7 @@ export function createFakeServices({ catalog = buildSmallCatalog(), ...overrides
     documentFiles: createFakeTextFileStore(),
     cacheFiles: createFakeTextFileStore(),
     photos: createFakePhotoStore(),
-    images: { prefetchImages: jest.fn(async () => true), readImage: jest.fn(async () => null) },
+    images: { prefetchImage: jest.fn(async () => true), readImage: jest.fn(async () => null) },
     device: createFakeDevice(),
     clock,
     random: { createUuid: randomUUID, createFraction: jest.fn(() => 0) },

@@ -1,4 +1,3 @@
-import type { RouteProp } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,7 +8,7 @@ import { Screen, StackHeader } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { useOpenAssignedFlavor } from '../../components/use-open-assigned-flavor';
 import { normalizeBarcode } from '../../domain/barcode';
-import { useAppNavigation, type StackParams } from '../../navigation/routes';
+import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { createCustomFlavor, saveCustomFlavor } from '../../store/custom-flavor-actions';
 import { useRuntime } from '../../store/hooks';
 
@@ -72,7 +71,7 @@ function EditFlavor({ flavorId }: { flavorId: string }) {
   );
 }
 
-export function CustomFlavorScreen({ route }: { route: RouteProp<StackParams, 'CustomFlavor'> }) {
+export function CustomFlavorScreen({ route }: ScreenProps<'CustomFlavor'>) {
   const { flavorId, name = '', barcode = '' } = route.params ?? {};
   if (flavorId !== undefined) return <EditFlavor key={flavorId} flavorId={flavorId} />;
   // The parameters can come from a deep link, so an invalid `barcode` is ignored.

@@ -42,7 +42,7 @@ export function createPhotoStore(): PhotoStore {
 
 export function createImageCache(): ImageCache {
   return {
-    prefetchImages: (urls) => Image.prefetch(urls, 'disk'),
+    prefetchImage: (url) => Image.prefetch(url, 'disk'),
     async readImage(url) {
       await Image.prefetch(url, 'disk');
       const path = await Image.getCachePathAsync(url);

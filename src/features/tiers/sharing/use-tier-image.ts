@@ -1,20 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
 
-import type { Flavor } from '../../../domain/flavor';
 import type { Services } from '../../../services/services';
 import type { TierImageContent } from '../../../services/tier-image-renderer';
+import { readPicture } from '../../../store/flavor-pictures';
 import { useServices } from '../../../store/hooks';
 
 /** On a connection that stalls, an uncached picture must not hold up the export. */
 export const PICTURE_TIMEOUT_MS = 15_000;
 
 type PageContent = Omit<TierImageContent, 'pictures'>;
-
-async function readPicture({ api, images, photos }: Services, flavor: Flavor) {
-  const [photoFileName] = flavor.photoFileNames;
-  if (photoFileName !== undefined) return photos.readPhoto(photoFileName);
-  return flavor.imageUrl === null ? null : images.readImage(api.serverUrl + flavor.imageUrl);
-}
 
 async function renderTierImage(services: Services, content: PageContent) {
   const flavors = content.page.rows.flatMap((row) => row.tiles.map((tile) => tile.flavor));
