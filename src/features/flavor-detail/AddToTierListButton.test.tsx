@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildRatingChange } from '../../../test/builders';
+import { createSyncedDevices, createSyncedServices, syncInOrder } from '../../../test/devices';
 import { renderApp } from '../../../test/render';
 import { buildRows, buildTierListChange } from '../../../test/tier-lists';
 
@@ -63,4 +64,19 @@ test('selects a list that is created from the sheet', async () => {
   await user.press(getButton('New tier list'));
   await user.press(getButton('Create'));
   expect(getRadio('My tier list')).toBeChecked();
+});
+
+test('a list that was edited on two devices asks for a version first', async () => {
+  const { files, devices } = await createSyncedDevices(1);
+  devices[0].records.write([buildTierListChange('Summer', { F: ['lipton-peach'] })]);
+  await syncInOrder(devices[0]);
+  const { user, runtime } = await renderApp({
+    path: `flavors/${FLAVOR_ID}`,
+    services: createSyncedServices(files),
+    changes: [buildTierListChange('Summer', { S: ['lipton-peach'] })],
+  });
+  await act(runtime.sync.syncNow);
+  await user.press(getButton('Add to tier list'));
+  await user.press(getButton('Choose a version first'));
+  expect(screen.getAllByRole('button', { name: /^Keep this version/ })).toHaveLength(2);
 });

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { FlavorSheetHeader } from '../../components/FlavorSheetHeader';
 import { NewTierListDialog } from '../../components/NewTierListDialog';
@@ -10,10 +11,13 @@ import { Sheet } from '../../components/Sheet';
 import { TierPicker } from '../../components/TierPicker';
 import type { Flavor } from '../../domain/flavor';
 import { calculateScore } from '../../domain/rating';
+import { getDistinctVersions } from '../../domain/records/merge';
 import type { TierList } from '../../domain/records/record-kinds';
 import { getTierForScore, type Tier } from '../../domain/tier';
+import { useAppNavigation } from '../../navigation/routes';
 import { offerUndo } from '../../store/flavor-actions';
 import { useFlavorState, useRuntime } from '../../store/hooks';
+import { useFieldVersions } from '../../store/sync/use-sync';
 import { appendToTier } from '../../store/tier-list-actions';
 import { useTierLists } from '../../store/use-tier-lists';
 import { SPACING } from '../../theme/tokens';
@@ -27,6 +31,7 @@ function findTier(tierList: TierList | undefined, flavorId: string): Tier | null
 
 export function AddToTierListSheet({ flavor, onClose }: { flavor: Flavor; onClose: () => void }) {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const runtime = useRuntime();
   const tierLists = useTierLists();
   const score = calculateScore(useFlavorState(flavor.id).rating);
@@ -37,6 +42,9 @@ export function AddToTierListSheet({ flavor, onClose }: { flavor: Flavor; onClos
   const selectedList = tierLists.find(({ id }) => id === selectedListId);
   const currentTier = findTier(selectedList, flavor.id);
   const visibleLists = isExpanded ? tierLists : tierLists.slice(0, COLLAPSED_LIST_COUNT);
+  // Writing the rows would discard the other device's version before the user has seen it.
+  const hasConflict =
+    getDistinctVersions(useFieldVersions('tierList', selectedListId ?? '')).length > 1;
   const title = t('flavor.addToTierList');
 
   function getListLabel(tierList: TierList): string {
@@ -57,6 +65,11 @@ export function AddToTierListSheet({ flavor, onClose }: { flavor: Flavor; onClos
     runtime.services.device.playHaptic('success');
     offerUndo(runtime, t('tiers.add.done', { tier, name: selectedList.name }), undoChanges);
     onClose();
+  }
+
+  function openEditor(tierListId: string) {
+    onClose();
+    navigation.push('TierEditor', { tierListId });
   }
 
   return (
@@ -86,14 +99,24 @@ export function AddToTierListSheet({ flavor, onClose }: { flavor: Flavor; onClos
           />
         )}
         <OptionRow icon="plus" label={t('tiers.newList')} onPress={() => setIsCreating(true)} />
-        <View style={styles.footer}>
-          <TierPicker selectedTier={tier} score={score} onSelect={setTier} />
-          <Button
-            label={getSubmitLabel()}
-            isDisabled={!selectedList || tier === null || tier === currentTier}
-            onPress={addFlavor}
-          />
-        </View>
+        {selectedList && hasConflict ? (
+          <View style={styles.footer}>
+            <AppText color="secondaryText">{t('sync.conflict.listTitle')}</AppText>
+            <Button
+              label={t('tiers.add.chooseVersion')}
+              onPress={() => openEditor(selectedList.id)}
+            />
+          </View>
+        ) : (
+          <View style={styles.footer}>
+            <TierPicker selectedTier={tier} score={score} onSelect={setTier} />
+            <Button
+              label={getSubmitLabel()}
+              isDisabled={!selectedList || tier === null || tier === currentTier}
+              onPress={addFlavor}
+            />
+          </View>
+        )}
       </Sheet>
       {isCreating && (
         <NewTierListDialog
