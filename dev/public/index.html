@@ -22,6 +22,11 @@
       textarea {
         outline: none;
       }
+      /* As on a phone, a covered screen keeps its layout. Without one, a list mounts every row. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>
