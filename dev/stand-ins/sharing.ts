@@ -10,6 +10,8 @@ export function createSharing(): Sharing {
       link.download = name;
       link.click();
     },
+    // A download leaves no copy.
+    async removeSharedFiles() {},
     async shareUrl(url) {
       window.open(url);
     },

@@ -8,7 +8,7 @@ import { getFlavorsWithStatus } from '../domain/collection';
 import { pickRandom } from '../domain/random-pick';
 import type { RecordChange } from '../domain/records/stored-record';
 
-const LAST_PICK = defineDeviceValue('lastPick', z.string().nullable(), null);
+export const LAST_PICK = defineDeviceValue('lastPick', z.string().nullable(), null);
 
 /** Picks a flavor in stock and remembers it. Returns its id, or null if nothing is in stock. */
 export function pickFlavorInStock(runtime: Runtime): string | null {

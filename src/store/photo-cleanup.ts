@@ -3,14 +3,21 @@ import type { Unsubscribe } from '../services/device';
 
 /**
  * Removes those of `fileNames` that no custom flavor refers to. An unreadable record could refer to
- * any of them, so nothing is removed while one exists. The next launch retries a failed removal.
+ * any of them, so nothing is removed while one exists. Resolves to the number of failed removals,
+ * which the next launch retries.
  */
-export async function removeUnusedPhotos({ records, services }: Runtime, fileNames: string[]) {
-  if (records.unreadableCount > 0) return;
+export async function removeUnusedPhotos(
+  { records, services }: Pick<Runtime, 'records' | 'services'>,
+  fileNames: string[],
+): Promise<number> {
+  if (records.unreadableCount > 0) return 0;
   const customFlavors = [...records.getState().customFlavor.values()];
   const usedFileNames = new Set(customFlavors.flatMap((flavor) => flavor.photoFileNames));
   const unusedFileNames = fileNames.filter((fileName) => !usedFileNames.has(fileName));
-  await Promise.allSettled(unusedFileNames.map((name) => services.photos.removePhoto(name)));
+  const results = await Promise.allSettled(
+    unusedFileNames.map((name) => services.photos.removePhoto(name)),
+  );
+  return results.filter(({ status }) => status === 'rejected').length;
 }
 
 /**

@@ -25,7 +25,11 @@ export function createFakeServices({ catalog = buildSmallCatalog(), ...overrides
     device: createFakeDevice(),
     clock,
     random: { createUuid: randomUUID, createFraction: jest.fn(() => 0) },
-    sharing: { shareFile: jest.fn(async () => {}), shareUrl: jest.fn(async () => {}) },
+    sharing: {
+      shareFile: jest.fn(async () => {}),
+      removeSharedFiles: jest.fn(async () => {}),
+      shareUrl: jest.fn(async () => {}),
+    },
     camera: createFakeCamera(),
     photoPicker: createFakePhotoPicker(),
     filePicker: createFakeFilePicker(),

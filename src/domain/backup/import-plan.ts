@@ -27,7 +27,7 @@ function moveToReset(version: FieldVersion, resetAt: number): FieldVersion {
   return { ...version, updatedAt: resetAt, replicaId: `${originalTimestamp}:${version.replicaId}` };
 }
 
-function moveRecordToReset(record: StoredRecord, resetAt: number): StoredRecord {
+export function moveRecordToReset(record: StoredRecord, resetAt: number): StoredRecord {
   const entries = Object.entries(record.fields).map(([name, versions]) => [
     name,
     versions.map((version) => moveToReset(version, resetAt)),

@@ -1,15 +1,20 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
 import type { Sharing } from '../sharing';
 
 export function createSharing(): Sharing {
+  const directory = new Directory(Paths.cache, 'shared-files');
   return {
     async shareFile({ name, mimeType, content }) {
-      const file = new File(Paths.cache, name);
+      directory.create({ idempotent: true });
+      const file = new File(directory, name);
       await file.write(content);
       await shareAsync(file.uri, { mimeType });
+    },
+    async removeSharedFiles() {
+      if (directory.exists) directory.delete();
     },
     async shareUrl(url) {
       await Share.share({ message: url });

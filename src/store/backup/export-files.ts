@@ -1,4 +1,3 @@
-import { shareExportedFile } from './exported-files';
 import { createRatingsCsv } from './ratings-csv';
 import { createArchive, getPhotoFileNames, selectBackupRecords } from '../../domain/backup/archive';
 import { formatIsoDate } from '../../domain/iso-date';
@@ -15,7 +14,7 @@ export async function exportBackup(runtime: Runtime): Promise<void> {
     const bytes = await services.photos.readPhoto(fileName);
     if (bytes) photosByFileName.set(fileName, bytes);
   }
-  await shareExportedFile(runtime, {
+  await services.sharing.shareFile({
     name: `sipdex-backup-${formatIsoDate(services.clock.now())}.zip`,
     mimeType: 'application/zip',
     content: createArchive({ records, photosByFileName }),
@@ -24,7 +23,7 @@ export async function exportBackup(runtime: Runtime): Promise<void> {
 }
 
 export async function exportRatings(runtime: Runtime, formatter: Formatter): Promise<void> {
-  await shareExportedFile(runtime, {
+  await runtime.services.sharing.shareFile({
     name: `sipdex-ratings-${formatIsoDate(runtime.services.clock.now())}.csv`,
     mimeType: 'text/csv',
     content: createRatingsCsv(runtime, formatter),

@@ -1,3 +1,4 @@
+import { saveImportTimes } from './import-times';
 import {
   assertBackupSize,
   getPhotoFileNames,
@@ -5,7 +6,8 @@ import {
   type Backup,
 } from '../../domain/backup/archive';
 import { countItems, planImport } from '../../domain/backup/import-plan';
-import { getRecordKey, readValues, type RecordChange } from '../../domain/records/stored-record';
+import { createRestoration } from '../../domain/records/restoration';
+import { getRecordKey } from '../../domain/records/stored-record';
 import type { Runtime } from '../runtime';
 
 export interface BackupPreview {
@@ -59,12 +61,8 @@ export async function importBackup(
   const { changedRecords, deletedRecords } = createPlan();
   const restoredRecords = restoresDeleted ? deletedRecords : [];
   records.replaceRecords(changedRecords);
-  records.write(
-    restoredRecords.map(
-      (record) =>
-        ({ kind: record.kind, id: record.id, values: readValues(record) }) as RecordChange,
-    ),
-  );
+  records.write(restoredRecords.map(createRestoration));
+  saveImportTimes(runtime, importedRecords);
   return {
     changedCount: countItems(changedRecords),
     restoredCount: countItems(restoredRecords),

@@ -1,7 +1,13 @@
 import * as fc from 'fast-check';
 
 import { buildStateChange } from '../../../test/builders';
-import { buildRows, createSyncedDevices, getState, syncInOrder } from '../../../test/devices';
+import {
+  buildCreation,
+  buildRows,
+  createSyncedDevices,
+  getState,
+  syncInOrder,
+} from '../../../test/devices';
 
 const DEVICE_COUNT = 3;
 const MAX_SKEW_MS = 86_400_000;
@@ -116,3 +122,33 @@ test('an edit is replaced only by a later or, outside notes and rows, a concurre
       expect(actual).toHaveLength(keepsConcurrent ? expected.length : 1);
     }
   }));
+
+test('of concurrent renames and deletions of a list, the last one holds on every device', () => {
+  const actionsArbitrary = fc.array(fc.constantFrom('rename', 'delete'), {
+    minLength: DEVICE_COUNT,
+    maxLength: DEVICE_COUNT,
+  });
+  const orderArbitrary = fc.array(fc.nat(DEVICE_COUNT - 1), { maxLength: 6 });
+
+  async function checkLastAction(actions, syncOrder) {
+    const { devices } = await createSyncedDevices(DEVICE_COUNT);
+    devices[0].records.write([buildCreation('tierList', 'list')]);
+    await syncInOrder(...devices);
+    devices.forEach(({ services, records }, index) => {
+      services.clock.time += (index + 1) * 1000;
+      const values = actions[index] === 'rename' ? { name: `name ${index}` } : null;
+      records.write([{ kind: 'tierList', id: 'list', values }]);
+    });
+    await syncInOrder(...syncOrder.map((index) => devices[index]), ...devices, ...devices);
+
+    const expected = actions.at(-1) === 'rename' ? `name ${DEVICE_COUNT - 1}` : undefined;
+    for (const { records } of devices) {
+      expect(records.getState().tierList.get('list')?.name).toBe(expected);
+    }
+  }
+
+  return fc.assert(fc.asyncProperty(actionsArbitrary, orderArbitrary, checkLastAction), {
+    seed: 11,
+    numRuns: 100,
+  });
+});

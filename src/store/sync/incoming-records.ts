@@ -3,13 +3,17 @@ import { z } from 'zod';
 import type { SyncRuntime } from './sync-state';
 import { getResetAt, mergeRecords } from '../../domain/records/merge';
 import { findDroppedCredentials, getPartialRecordCleanup } from '../../domain/records/reset';
-import type { StoredRecord } from '../../domain/records/stored-record';
+import { getRestorations } from '../../domain/records/restoration';
+import { getRecordKey, type StoredRecord } from '../../domain/records/stored-record';
 import type { Unsubscribe } from '../../services/device';
-import { removeExportedFiles } from '../backup/exported-files';
+import { getImportsAfterReset, IMPORT_TIMES } from '../backup/import-times';
+import { LAST_PICK } from '../collection-actions';
 import { defineDeviceValue } from '../device-values';
 import { PENDING_OPERATIONS, type OutboxOperation } from '../outbox';
+import { removeUnusedPhotos } from '../photo-cleanup';
 import { ACKNOWLEDGED_UNREADABLE_COUNT, RECENTLY_VIEWED } from '../preferences';
 import { selectSettings } from '../record-store';
+import { getShareLinkSlugs, revokeShareLinks } from '../share-links';
 
 /** Whether the outbox still holds deletions that a reset caused. */
 export const IS_SERVER_DELETION_PENDING = defineDeviceValue('serverDeletion', z.boolean(), false);
@@ -42,6 +46,15 @@ function queueServerDeletions(runtime: SyncRuntime, knownRecords: StoredRecord[]
   return operations.length > 0;
 }
 
+/** A link can be later than a reset that drops its list, and no screen could revoke it then. */
+function revokeLinksOfDroppedLists(runtime: SyncRuntime, knownRecords: StoredRecord[]): void {
+  const { storedRecords, shareLink } = runtime.records.getState();
+  const slugs = knownRecords
+    .filter((record) => record.kind === 'tierList' && !storedRecords.has(getRecordKey(record)))
+    .flatMap((list) => getShareLinkSlugs(shareLink, list.id));
+  revokeShareLinks(runtime, slugs);
+}
+
 async function clearDeviceData(runtime: SyncRuntime): Promise<void> {
   const { records, deviceValues, toasts, services } = runtime;
   // An open Undo would write deleted values back.
@@ -49,13 +62,12 @@ async function clearDeviceData(runtime: SyncRuntime): Promise<void> {
   records.removeUnreadableRecords();
   deviceValues.set(ACKNOWLEDGED_UNREADABLE_COUNT, 0);
   deviceValues.set(RECENTLY_VIEWED, []);
+  deviceValues.set(LAST_PICK, null);
+  deviceValues.set(IMPORT_TIMES, {});
 
-  const customFlavors = [...records.getState().customFlavor.values()];
-  const retainedNames = new Set(customFlavors.flatMap((flavor) => flavor.photoFileNames));
-  for (const fileName of await services.photos.listFileNames()) {
-    if (!retainedNames.has(fileName)) await services.photos.removePhoto(fileName);
-  }
-  await removeExportedFiles(runtime);
+  await services.sharing.removeSharedFiles();
+  const failureCount = await removeUnusedPhotos(runtime, await services.photos.listFileNames());
+  if (failureCount > 0) throw new Error(`cannot remove ${failureCount} photos`);
 }
 
 /** Merges `incoming` into the store, and carries out a reset that either side holds. */
@@ -67,14 +79,17 @@ export async function applyIncomingRecords(
   const previousState = records.getState();
   const previousResetAt = selectSettings(previousState).resetAt;
   const resetAt = Math.max(previousResetAt, getResetAt(incoming));
-  const changedRecords = mergeRecords(previousState.storedRecords, incoming);
+  const isNewReset = resetAt > previousResetAt;
+  const laterImports = isNewReset ? getImportsAfterReset(runtime, resetAt) : [];
+  const changedRecords = mergeRecords(previousState.storedRecords, [...incoming, ...laterImports]);
+  const knownRecords = [...previousState.storedRecords.values(), ...incoming];
   records.replaceRecords(changedRecords);
+  records.write(getRestorations(changedRecords, knownRecords));
   if (resetAt === 0) return;
 
   records.write(getPartialRecordCleanup(changedRecords));
-  const knownRecords = [...previousState.storedRecords.values(), ...incoming];
+  revokeLinksOfDroppedLists(runtime, knownRecords);
   const hasQueued = queueServerDeletions(runtime, knownRecords, resetAt);
-  const isNewReset = resetAt > previousResetAt;
   if (hasQueued || isNewReset) {
     deviceValues.set(IS_SERVER_DELETION_PENDING, hasQueuedDeletions(runtime));
   }

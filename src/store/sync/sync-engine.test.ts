@@ -1,11 +1,14 @@
 import { INITIAL_RETRY_DELAY_MS, SYNC_DELAY_MS } from './sync-engine';
 import { buildRatingChange, buildStateChange, RATINGS_BY_SCORE } from '../../../test/builders';
 import {
+  buildCreation,
+  buildRows,
   createSyncedDevices,
   getState,
   getStateFileName,
   syncInOrder,
 } from '../../../test/devices';
+import * as recordFile from '../../domain/records/record-file';
 import { loadRuntime } from '../runtime';
 
 let files, phone, tablet;
@@ -64,6 +67,53 @@ describe('two devices', () => {
     await tablet.writeQueue.flush();
     expect(getFlavorIds(await loadRuntime(tablet.services))).toEqual(['mango']);
   });
+});
+
+describe('a list that one device deletes and the other edits', () => {
+  const rows = buildRows({ S: ['mango'] });
+  const getLists = () =>
+    [phone, tablet].map(({ records }) => records.getState().tierList.get('list'));
+
+  async function deleteAndEdit({ deletionDelayMs, editDelayMs }) {
+    phone.records.write([buildCreation('tierList', 'list')]);
+    await syncInOrder(phone, tablet);
+    phone.services.clock.time += deletionDelayMs;
+    phone.records.write([{ kind: 'tierList', id: 'list', values: null }]);
+    tablet.services.clock.time += editDelayMs;
+    tablet.records.write([{ kind: 'tierList', id: 'list', values: { rows } }]);
+  }
+
+  test.each(['phone', 'tablet'])(
+    'is restored by a later edit if the %s syncs first',
+    async (name) => {
+      await deleteAndEdit({ deletionDelayMs: 1_000, editDelayMs: 2_000 });
+      await (name === 'phone'
+        ? syncInOrder(phone, tablet, phone)
+        : syncInOrder(tablet, phone, tablet));
+      for (const list of getLists()) expect(list).toMatchObject({ name: 'Name of list', rows });
+    },
+  );
+
+  test('stays deleted if the deletion is later', async () => {
+    await deleteAndEdit({ deletionDelayMs: 2_000, editDelayMs: 1_000 });
+    await syncInOrder(phone, tablet, phone);
+    expect(getLists()).toEqual([undefined, undefined]);
+  });
+});
+
+test.each([
+  ['valid', (text) => text],
+  ['damaged', (text) => text.slice(0, -20)],
+])('an unchanged %s file is validated once', async (_name, alterText) => {
+  phone.records.write([buildRatingChange('mango', 9)]);
+  await syncInOrder(phone);
+  files.set(getStateFileName(phone), alterText(files.get(getStateFileName(phone))));
+  const parseRecordFile = jest.spyOn(recordFile, 'parseRecordFile');
+  await syncInOrder(tablet);
+  tablet.records.write([buildRatingChange('peach', 2)]);
+  await syncInOrder(tablet, tablet);
+  expect(parseRecordFile).toHaveBeenCalledTimes(1);
+  parseRecordFile.mockRestore();
 });
 
 describe('unusable files', () => {
