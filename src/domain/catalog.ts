@@ -4,8 +4,6 @@ type Schemas = components['schemas'];
 
 export type Brand = Schemas['Brand'];
 export type Tag = Schemas['Tag'];
-export type CatalogFlavor = Schemas['Flavor'];
-export type SamplerBox = Schemas['SamplerBox'];
 export type Card = Schemas['Card'];
 export type Category = Schemas['Category'];
 export type CatalogChanges = Schemas['CatalogChanges'];
