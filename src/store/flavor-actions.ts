@@ -1,3 +1,4 @@
+import type { RecordState } from './record-store';
 import type { Runtime } from './runtime';
 import { trackEvent } from './usage-events';
 import {
@@ -8,7 +9,7 @@ import {
 } from '../domain/flavor-state';
 import type { Rating } from '../domain/rating';
 import type { FlavorState } from '../domain/records/record-kinds';
-import type { RecordChange } from '../domain/records/stored-record';
+import { getRecordKey, type RecordChange } from '../domain/records/stored-record';
 
 function updateFlavorState(
   { records, services }: Runtime,
@@ -31,20 +32,52 @@ export function saveRating(runtime: Runtime, flavorId: string, rating: Rating): 
   trackEvent(runtime, 'flavor_rated');
 }
 
-export function removeRating(runtime: Runtime, flavorId: string) {
-  return updateFlavorState(runtime, flavorId, () => ({ rating: null }));
+/** The undo includes `triedAt`, so that it never restores a rating on an untried flavor. */
+export function removeRating(runtime: Runtime, flavorId: string): RecordChange[] {
+  const { rating, triedAt } = getFlavorState(runtime.records.getState().flavorState, flavorId);
+  if (rating === null) return [];
+  updateFlavorState(runtime, flavorId, () => ({ rating: null }));
+  return [{ kind: 'flavorState', id: flavorId, values: { rating, triedAt } }];
 }
 
 export function saveNote(runtime: Runtime, flavorId: string, note: string): void {
   updateFlavorState(runtime, flavorId, () => ({ note }));
 }
 
-/** Shows `message` with an Undo button that writes `undoChanges`. */
+/** The newest timestamp of the fields that `changes` would write. */
+function getLatestFieldTimestamp({ storedRecords }: RecordState, changes: RecordChange[]): number {
+  const timestamps = changes.flatMap((change) => {
+    const fields = storedRecords.get(getRecordKey(change))?.fields ?? {};
+    const fieldNames = [...Object.keys(change.values ?? fields), 'deleted'];
+    return fieldNames.map((name) => fields[name]?.[0]?.updatedAt ?? 0);
+  });
+  return Math.max(...timestamps);
+}
+
+/**
+ * Shows `message` with an Undo button that writes `undoChanges`. The toast expires as soon as Undo
+ * would overwrite a newer edit. Without changes, as after a double tap, the current toast stays.
+ */
 export function offerUndo(
   { records, toasts }: Runtime,
   message: string,
   undoChanges: RecordChange[],
   onExpire?: () => void,
 ): void {
-  toasts.show({ message, onUndo: () => records.write(undoChanges), onExpire });
+  if (undoChanges.length === 0) return;
+  const offeredTimestamp = getLatestFieldTimestamp(records.getState(), undoChanges);
+  const unsubscribe = records.subscribe((state) => {
+    if (getLatestFieldTimestamp(state, undoChanges) !== offeredTimestamp) toasts.expire();
+  });
+  toasts.show({
+    message,
+    onUndo() {
+      unsubscribe();
+      records.write(undoChanges);
+    },
+    onExpire() {
+      unsubscribe();
+      onExpire?.();
+    },
+  });
 }

@@ -6,7 +6,7 @@ export interface Toast {
   message: string;
   /** Adds an Undo button. */
   onUndo?: () => void;
-  /** Runs when the toast ends without Undo: it timed out or another toast replaced it. */
+  /** Runs when the toast ends without Undo: it timed out, became stale or was replaced. */
   onExpire?: () => void;
 }
 
