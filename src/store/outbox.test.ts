@@ -130,3 +130,12 @@ test('a long queue is not rewritten for each operation', async () => {
   expect(api.putRating).toHaveBeenCalledTimes(500);
   expect(multiSet.mock.calls.length).toBeLessThan(20);
 });
+
+test('a refused opt-out stays pending', async () => {
+  const { api, outbox, getPending } = await startOutbox();
+  const optOut = { type: 'deleteAllRatings', deviceKey: 'key' };
+  api.deleteAllRatings.mockRejectedValue(new ApiError('Forbidden', 403));
+  outbox.enqueue([optOut]);
+  await outbox.flush();
+  expect(getPending()).toEqual([optOut]);
+});

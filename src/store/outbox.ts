@@ -76,6 +76,8 @@ export function createOutbox(api: Api, deviceValues: DeviceValueStore, writeQueu
       await sendOperation(api, operation);
       return true;
     } catch (error) {
+      // A 4xx can come from a proxy, and an opt-out is pending until the rows are deleted.
+      if (operation.type === 'deleteAllRatings') return false;
       return error instanceof ApiError && !error.isRetryable;
     }
   }
