@@ -49,5 +49,8 @@ export function useAppNavigation() {
 
 export function useOpenFlavor() {
   const navigation = useAppNavigation();
-  return (flavor: Pick<Flavor, 'id'>) => navigation.push('FlavorDetail', { flavorId: flavor.id });
+  return (flavor: Pick<Flavor, 'id'>) => {
+    // The second press of a double tap arrives after the first one has pushed a screen.
+    if (navigation.isFocused()) navigation.push('FlavorDetail', { flavorId: flavor.id });
+  };
 }
