@@ -25,6 +25,8 @@ export function createDevice(): Device {
       document.documentElement.style.colorScheme =
         appearance === 'system' ? 'light dark' : appearance;
     },
+    moveScreenReaderFocus: () => {},
+    getAccessibleTimeout: async (timeoutMs) => timeoutMs,
     playHaptic: () => {},
     hideSplashScreen: () => {},
   };

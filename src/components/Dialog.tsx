@@ -5,8 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
-import { Overlay } from './Overlay';
-import { useAnnouncement } from './use-announcement';
+import { Overlay, OverlayTitle } from './Overlay';
 import { createStyles } from '../theme/theme';
 import { RADIUS, SHADOWS, SPACING } from '../theme/tokens';
 
@@ -23,7 +22,6 @@ interface DialogProps {
 export function Dialog({ title, message, actions = [], onClose, children }: DialogProps) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
-  useAnnouncement(title);
   return (
     <Overlay onClose={onClose}>
       <Animated.View entering={FadeIn.duration(140)} style={styles.backdrop}>
@@ -38,9 +36,11 @@ export function Dialog({ title, message, actions = [], onClose, children }: Dial
             ]}
           >
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              <AppText variant="heading" role="heading" isCentered>
-                {title}
-              </AppText>
+              <OverlayTitle key={title}>
+                <AppText variant="heading" role="heading" isCentered>
+                  {title}
+                </AppText>
+              </OverlayTitle>
               {message !== undefined && (
                 <AppText color="secondaryText" isCentered>
                   {message}

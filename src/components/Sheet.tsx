@@ -1,18 +1,25 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
-import { Overlay } from './Overlay';
-import { useAnnouncement } from './use-announcement';
+import { Overlay, OverlayTitle } from './Overlay';
 import { createStyles } from '../theme/theme';
 import { RADIUS, SPACING } from '../theme/tokens';
 
 const FULL_HEIGHT = ['100%'];
+const HANDLE_HEIGHT = 4;
+const HANDLE_MARGIN = SPACING.sm;
 
 interface SheetProps {
   title: string;
@@ -21,7 +28,7 @@ interface SheetProps {
   header?: ReactNode;
   /**
    * A sheet fits and scrolls its content. A full-height sheet, for a list with a search field,
-   * leaves scrolling and padding to its content.
+   * shrinks above the keyboard and leaves scrolling and padding to its content.
    */
   isFullHeight?: boolean;
   children: ReactNode;
@@ -33,17 +40,17 @@ export function Sheet({ title, onClose, header, isFullHeight = false, children }
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
-  useAnnouncement(title);
+  const topInset = top + SPACING.md;
 
   const titleRow = (
     <View style={styles.titleRow}>
-      <View style={styles.fill}>
+      <OverlayTitle style={styles.fill}>
         {header ?? (
           <AppText variant="heading" role="heading">
             {title}
           </AppText>
         )}
-      </View>
+      </OverlayTitle>
       <IconButton icon="close" color="secondaryText" label={t('common.close')} onPress={onClose} />
     </View>
   );
@@ -64,16 +71,22 @@ export function Sheet({ title, onClose, header, isFullHeight = false, children }
         enableDynamicSizing={!isFullHeight}
         enableContentPanningGesture={!isFullHeight}
         snapPoints={isFullHeight ? FULL_HEIGHT : undefined}
-        topInset={top + SPACING.md}
+        topInset={topInset}
         onClose={onClose}
         style={styles.sheet}
       >
         {isFullHeight ? (
-          // The sheet has no height until it is measured, and an unbounded list renders every row.
-          <View role="dialog" aria-label={title} style={[styles.fill, { maxHeight: height }]}>
+          <KeyboardAvoidingView
+            role="dialog"
+            aria-label={title}
+            behavior="padding"
+            keyboardVerticalOffset={topInset + HANDLE_HEIGHT + 2 * HANDLE_MARGIN}
+            // The sheet has no height until it is measured, and an unbounded list renders every row.
+            style={[styles.fill, { maxHeight: height }]}
+          >
             {titleRow}
             {children}
-          </View>
+          </KeyboardAvoidingView>
         ) : (
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
             <View role="dialog" aria-label={title}>
@@ -104,8 +117,8 @@ const useStyles = createStyles((colors) => ({
   handle: {
     alignSelf: 'center',
     width: 40,
-    height: 4,
-    marginVertical: SPACING.sm,
+    height: HANDLE_HEIGHT,
+    marginVertical: HANDLE_MARGIN,
     borderRadius: 2,
     backgroundColor: colors.divider,
   },

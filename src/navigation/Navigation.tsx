@@ -71,12 +71,11 @@ export function Navigation() {
       linking={{ ...createLinking(api.serverUrl), getInitialURL: device.takeInitialUrl }}
       onReady={device.hideSplashScreen}
     >
-      <OverlayProvider>
+      <OverlayProvider topLayer={<ToastHost />}>
         <RootStack />
         <CardUnlockHost />
         <StorageAlerts />
       </OverlayProvider>
-      <ToastHost />
     </NavigationContainer>
   );
 }

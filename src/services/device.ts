@@ -1,3 +1,5 @@
+import type { HostInstance } from 'react-native';
+
 export type AppearanceSetting = 'system' | 'light' | 'dark';
 export type HapticEffect = 'selection' | 'impact' | 'success' | 'error';
 export type Unsubscribe = () => void;
@@ -14,6 +16,9 @@ export interface Device {
   subscribeToBackButton(listener: () => void): Unsubscribe;
   /** Applies the setting to system UI, such as the keyboard. */
   setAppearance(appearance: AppearanceSetting): void;
+  moveScreenReaderFocus(view: HostInstance): void;
+  /** `timeoutMs`, extended for a user whose accessibility settings need more time to act. */
+  getAccessibleTimeout(timeoutMs: number): Promise<number>;
   playHaptic(effect: HapticEffect): void;
   hideSplashScreen(): void;
 }

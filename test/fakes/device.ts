@@ -15,6 +15,8 @@ export function createFakeDevice() {
     subscribeToForeground: (listener) => subscribe(foregroundListeners, listener),
     subscribeToBackButton: (listener) => subscribe(backListeners, listener),
     setAppearance: jest.fn(),
+    moveScreenReaderFocus: jest.fn(),
+    getAccessibleTimeout: jest.fn(async (timeoutMs) => timeoutMs),
     playHaptic: jest.fn(),
     hideSplashScreen: jest.fn(),
     setForeground: (isForeground) =>

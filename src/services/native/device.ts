@@ -3,9 +3,11 @@ import * as Haptics from 'expo-haptics';
 import { clearInitialURL, getLinkingURL } from 'expo-linking';
 import { getLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
-import { Appearance, AppState, BackHandler } from 'react-native';
+import { AccessibilityInfo, Appearance, AppState, BackHandler } from 'react-native';
 
 import type { Device, HapticEffect } from '../device';
+
+const SCREEN_READER_TIMEOUT_MS = 60_000;
 
 const HAPTIC_EFFECTS: Record<HapticEffect, () => Promise<void>> = {
   selection: () => Haptics.selectionAsync(),
@@ -39,6 +41,14 @@ export function createDevice(): Device {
     },
     setAppearance: (appearance) =>
       Appearance.setColorScheme(appearance === 'system' ? 'auto' : appearance),
+    moveScreenReaderFocus: (view) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
+    async getAccessibleTimeout(timeoutMs) {
+      const hasScreenReader = await AccessibilityInfo.isScreenReaderEnabled();
+      // Only Android has a system setting; iOS returns the argument.
+      return AccessibilityInfo.getRecommendedTimeoutMillis(
+        hasScreenReader ? Math.max(timeoutMs, SCREEN_READER_TIMEOUT_MS) : timeoutMs,
+      );
+    },
     playHaptic: (effect) => void HAPTIC_EFFECTS[effect](),
     hideSplashScreen: () => SplashScreen.hide(),
   };
