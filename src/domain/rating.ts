@@ -1,7 +1,9 @@
 import { z } from 'zod';
 
+export const LEVELS = ['low', 'right', 'high'] as const;
+
 const thumbSchema = z.enum(['up', 'down']).nullable();
-const levelSchema = z.enum(['low', 'right', 'high']).nullable();
+const levelSchema = z.enum(LEVELS).nullable();
 
 export const ratingSchema = z.object({
   taste: thumbSchema,

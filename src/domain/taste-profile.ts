@@ -2,11 +2,10 @@ import { CATEGORIES, type Brand } from './catalog';
 import type { Flavor } from './flavor';
 import type { FlavorStates } from './flavor-state';
 import { calculateProgress } from './progress';
+import { LEVELS } from './rating';
 import { calculateTagWeights, type RatedFlavor } from './recommendations';
 import { compareText } from './text';
 import { getTierForScore, TIERS } from './tier';
-
-export const LEVELS = ['low', 'right', 'high'] as const;
 
 const MAX_TAG_COUNT = 5;
 

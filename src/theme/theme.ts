@@ -10,6 +10,7 @@ import {
 import { COLORS, type Colors, type ColorScheme } from './tokens';
 
 const LARGE_FONT_SCALE = 1.35;
+const NARROW_WINDOW_WIDTH = 360;
 
 /** App provides the user's scheme; a screen that is always dark provides 'dark'. */
 export const ColorSchemeContext = createContext<ColorScheme>('light');
@@ -37,4 +38,9 @@ export function createStyles<
   return function useStyles() {
     return getSchemeStyles(useScheme());
   };
+}
+
+/** Whether the window is as narrow as the smallest phones. */
+export function useIsNarrowWindow(): boolean {
+  return useWindowDimensions().width < NARROW_WINDOW_WIDTH;
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { ChartItem } from './chart-items';
 import { AppText } from '../../components/AppText';
@@ -9,11 +9,8 @@ import { Icon } from '../../components/Icon';
 import { useFormatter } from '../../i18n/hooks';
 import { useOpenFlavor } from '../../navigation/routes';
 import { MEDAL_COLORS } from '../../theme/chart-colors';
-import { useIsLargeText } from '../../theme/theme';
+import { useIsLargeText, useIsNarrowWindow } from '../../theme/theme';
 import { RADIUS, SPACING } from '../../theme/tokens';
-
-/** Below this window width, an icon replaces the word "ratings", to leave room for the name. */
-const COMPACT_WIDTH = 360;
 
 function RankBadge({ rank }: { rank: number }) {
   const backgroundColor = MEDAL_COLORS[rank - 1];
@@ -34,7 +31,8 @@ function CommunityScore({ score, ratingCount }: { score: number; ratingCount: nu
   const { t } = useTranslation();
   const { formatScore, formatNumber } = useFormatter();
   const isLargeText = useIsLargeText();
-  const isCompact = useWindowDimensions().width < COMPACT_WIDTH;
+  // An icon replaces the word "ratings", to leave room for the name.
+  const isCompact = useIsNarrowWindow();
   return (
     <View style={isLargeText ? styles.inlineAverage : styles.average}>
       <AppText variant="section">{formatScore(score)}</AppText>

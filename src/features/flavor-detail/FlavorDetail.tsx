@@ -14,6 +14,7 @@ import { ScannedCodeNotice } from './ScannedCodeNotice';
 import { ScorePanel } from './ScorePanel';
 import { SimilarFlavors } from './SimilarFlavors';
 import { StatusToggles } from './StatusToggles';
+import { useFocusedInputScroll } from './use-focused-input-scroll';
 import { AppText } from '../../components/AppText';
 import { LabelBadge } from '../../components/Badges';
 import { Button } from '../../components/Button';
@@ -23,6 +24,7 @@ import { useFlavorSummary } from '../../components/use-flavor-summary';
 import type { Flavor } from '../../domain/flavor';
 import { useRuntime } from '../../store/hooks';
 import { addRecentlyViewed } from '../../store/preferences';
+import { useIsNarrowWindow } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
 
 interface FlavorDetailProps {
@@ -36,6 +38,8 @@ export function FlavorDetail({ flavor, scannedCode, isRatingInitially }: FlavorD
   const { deviceValues } = useRuntime();
   const { state, score, marker, subtitle } = useFlavorSummary(flavor);
   const [isRating, setIsRating] = useState(isRatingInitially);
+  const isNarrow = useIsNarrowWindow();
+  const focusedInputScrollProps = useFocusedInputScroll();
   const scrollOffset = useSharedValue(0);
   const trackScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
 
@@ -45,6 +49,7 @@ export function FlavorDetail({ flavor, scannedCode, isRatingInitially }: FlavorD
     <Screen>
       <DetailHeader title={flavor.name} scrollOffset={scrollOffset} />
       <Animated.ScrollView
+        {...focusedInputScrollProps}
         onScroll={trackScroll}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.scrollContent}
@@ -85,7 +90,7 @@ export function FlavorDetail({ flavor, scannedCode, isRatingInitially }: FlavorD
       <BottomBar>
         <AddToTierListButton flavor={flavor} />
         <Button
-          icon="thumb-up"
+          icon={isNarrow ? undefined : 'thumb-up'}
           label={t(score === null ? 'flavor.rate' : 'flavor.editRating')}
           onPress={() => setIsRating(true)}
         />

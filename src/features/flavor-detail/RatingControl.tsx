@@ -4,14 +4,13 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
-import type { Rating } from '../../domain/rating';
+import { LEVELS, type Rating } from '../../domain/rating';
 import { createStyles, useIsLargeText } from '../../theme/theme';
 import { RADIUS, SPACING, TOUCH_TARGET } from '../../theme/tokens';
 
 type Choice = NonNullable<Rating[keyof Rating]>;
 
 const THUMBS = ['down', 'up'] as const;
-const LEVELS = ['low', 'right', 'high'] as const;
 
 interface RatingControlProps {
   component: keyof Rating;
@@ -100,7 +99,7 @@ const useStyles = createStyles((colors) => ({
     borderRadius: RADIUS.control,
   },
   thumb: { width: 72 },
-  level: { flex: 1 },
+  level: { flexGrow: 1, flexShrink: 1 },
   levelLabel: { flexShrink: 1, fontSize: 14, fontWeight: '500' },
   selected: { backgroundColor: colors.primary },
 }));

@@ -4,8 +4,9 @@ import Svg, { Circle, Path } from 'react-native-svg';
 
 import { ProfileSection } from './ProfileSection';
 import { AppText } from '../../components/AppText';
+import { LEVELS } from '../../domain/rating';
 import type { RatedFlavor } from '../../domain/recommendations';
-import { calculateTendency, LEVELS, type Tendency } from '../../domain/taste-profile';
+import { calculateTendency, type Tendency } from '../../domain/taste-profile';
 import { useFormatter } from '../../i18n/hooks';
 import { LEVEL_COLORS } from '../../theme/chart-colors';
 import { useColors, useIsLargeText } from '../../theme/theme';

@@ -61,7 +61,7 @@ export const charts = defineMessages({
     ownEmptyTitle: 'Deine Top 50 beginnt hier',
     ownEmptyMessage: 'Jede Sorte, die du bewertest, bekommt hier ihren Platz.',
     noMatchMessage: 'Du hast keine Sorte bewertet, die zu diesen Filtern passt.',
-    findFlavor: 'Sorte zum Bewerten finden',
+    findFlavor: 'Sorte finden',
   },
   es: {
     forYou: 'Para ti',
@@ -92,7 +92,7 @@ export const charts = defineMessages({
     ownEmptyTitle: 'Tu top 50 empieza aquí',
     ownEmptyMessage: 'Cada sabor que valores ocupará su puesto en esta lista.',
     noMatchMessage: 'No has valorado ningún sabor que encaje con estos filtros.',
-    findFlavor: 'Buscar un sabor para valorar',
+    findFlavor: 'Buscar un sabor',
   },
   nl: {
     forYou: 'Voor jou',
@@ -123,7 +123,7 @@ export const charts = defineMessages({
     ownEmptyTitle: 'Je top 50 begint hier',
     ownEmptyMessage: 'Elke smaak die je beoordeelt, krijgt hier een plek.',
     noMatchMessage: 'Je hebt geen smaak beoordeeld die bij deze filters past.',
-    findFlavor: 'Zoek een smaak om te beoordelen',
+    findFlavor: 'Zoek een smaak',
   },
   ca: {
     forYou: 'Per a tu',
@@ -154,6 +154,6 @@ export const charts = defineMessages({
     ownEmptyTitle: 'El teu top 50 comença aquí',
     ownEmptyMessage: 'Cada sabor que valoris ocuparà el seu lloc en aquesta llista.',
     noMatchMessage: 'No has valorat cap sabor que encaixi amb aquests filtres.',
-    findFlavor: 'Cerca un sabor per valorar',
+    findFlavor: 'Cerca un sabor',
   },
 });

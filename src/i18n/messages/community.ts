@@ -35,7 +35,7 @@ export const community = defineMessages({
     optInBarcodes_other:
       'Deine {{count, number}} zugeordneten Barcodes werden für den Katalog vorgeschlagen.',
     optInPrivacy:
-      'Notizen und eigene Sorten bleiben privat. Schalte es jederzeit aus, um das Geteilte zu löschen.',
+      'Notizen und eigene Sorten bleiben privat. Wenn du die Community ausschaltest, wird alles Geteilte gelöscht.',
     optInConfirm: 'Einschalten und teilen',
     averageLabel: 'Community-Durchschnitt {{average}}',
     ratingCount_one: '{{count, number}} Bewertung',
@@ -66,7 +66,7 @@ export const community = defineMessages({
     title: 'Community',
     subtitle: 'Deel scores en barcodes anoniem',
     optOutPending:
-      'Verwijdering in afwachting. Je gedeelde scores worden gewist zodra de server bereikbaar is.',
+      'Nog niet verwijderd. Je gedeelde scores worden gewist zodra de server bereikbaar is.',
     statsTitle: 'Gebruiksstatistieken',
     statsSubtitle: 'Anoniem, opgeslagen in de EU',
     optInTitle: 'Delen met de community?',
