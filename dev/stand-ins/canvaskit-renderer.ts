@@ -15,6 +15,7 @@ const getUri = (assetId: number) => Asset.fromModule(assetId).uri;
 export async function loadCanvasKitRenderer(): Promise<TierImageRenderer> {
   const fonts = await loadFonts([latinFont, hebrewFont, arabicFont, emojiFont].map(getUri));
   return {
-    renderPage: (content) => renderPageWithSkia(content, { fonts, logoSource: getUri(logo) }),
+    renderPage: (content, signal) =>
+      renderPageWithSkia(content, { fonts, logoSource: getUri(logo) }, signal),
   };
 }

@@ -12,6 +12,7 @@ async function loadRenderer(): Promise<TierImageRenderer> {
 export function createTierImageRenderer(): TierImageRenderer {
   let renderer: Promise<TierImageRenderer> | undefined;
   return {
-    renderPage: async (content) => (await (renderer ??= loadRenderer())).renderPage(content),
+    renderPage: async (content, signal) =>
+      (await (renderer ??= loadRenderer())).renderPage(content, signal),
   };
 }

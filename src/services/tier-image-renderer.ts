@@ -15,5 +15,6 @@ export interface TierImage {
 }
 
 export interface TierImageRenderer {
-  renderPage(content: TierImageContent): Promise<TierImage>;
+  /** Rejects if `signal` aborts before the page is drawn. */
+  renderPage(content: TierImageContent, signal: AbortSignal): Promise<TierImage>;
 }

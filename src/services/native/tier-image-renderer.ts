@@ -8,6 +8,7 @@ const SYSTEM_FONTS = { families: ['Helvetica Neue', 'sans-serif'] };
 /** Inline requires defer loading Skia until the first page is rendered. */
 export function createTierImageRenderer(): TierImageRenderer {
   return {
-    renderPage: (content) => renderPageWithSkia(content, { fonts: SYSTEM_FONTS, logoSource }),
+    renderPage: (content, signal) =>
+      renderPageWithSkia(content, { fonts: SYSTEM_FONTS, logoSource }, signal),
   };
 }

@@ -23,6 +23,9 @@ const TILE_RADIUS = 16;
 /** As a fraction of the tile's height. */
 const CAPTION_HEIGHT = 0.27;
 
+/** Skia decodes and draws on the JavaScript thread, which has to handle taps in between. */
+const TILES_PER_TASK = 12;
+
 function drawBackground({ canvas }: Artboard, { width, height }: TierImageContent['page']) {
   const frame = { x: 0, y: 0, width, height };
   fillFrame(canvas, frame, colors.background);
@@ -105,20 +108,27 @@ function drawTile(
   });
 }
 
-function drawRow(artboard: Artboard, row: TierImageRow, { pictures }: TierImageContent) {
-  const { canvas, fonts } = artboard;
+function drawRow({ canvas, fonts }: Artboard, row: TierImageRow) {
   drawRounded(canvas, row.frame, ROW_RADIUS, () => {
     fillFrame(canvas, row.frame, colors.surface);
     fillFrame(canvas, row.labelFrame, TIER_COLORS[row.tier]);
   });
   drawText(canvas, fonts, row.tier, row.labelFrame, { color: colors.onAccent, fontSize: 54 });
-  for (const { flavor, frame } of row.tiles) {
-    drawTile(artboard, flavor, pictures.get(flavor.id), frame);
-  }
 }
 
-export function drawPage(artboard: Artboard, content: TierImageContent, logo: SkImage): void {
-  drawBackground(artboard, content.page);
+export async function drawPage(
+  artboard: Artboard,
+  content: TierImageContent,
+  logo: SkImage,
+  signal: AbortSignal,
+): Promise<void> {
+  const { page, pictures } = content;
+  drawBackground(artboard, page);
   drawHeader(artboard, content, logo);
-  content.page.rows.forEach((row) => drawRow(artboard, row, content));
+  page.rows.forEach((row) => drawRow(artboard, row));
+  for (const [index, { flavor, frame }] of page.rows.flatMap((row) => row.tiles).entries()) {
+    if (index % TILES_PER_TASK === 0) await new Promise((resolve) => setTimeout(resolve, 0, null));
+    if (signal.aborted) throw new Error('signal aborted before the page was drawn');
+    drawTile(artboard, flavor, pictures.get(flavor.id), frame);
+  }
 }

@@ -10,7 +10,7 @@ import { Skia } from '@shopify/react-native-skia';
 import { renderPageWithSkia } from './skia-renderer';
 import { loadFonts } from '../../../dev/stand-ins/load-fonts';
 import { buildFlavor } from '../../../test/builders';
-import { buildFlavorRows } from '../../../test/tier-sharing';
+import { buildFlavorRows } from '../../../test/tier-lists';
 import { layOutTierImage } from '../../domain/tier-image-layout';
 
 const FONT_NAMES = [
@@ -45,7 +45,8 @@ function createMagentaPicture() {
 /** Renders `page`, and returns the decoded image and the paragraphs that were drawn on it. */
 async function renderPage(page, { title = 'Summer', pictures = new Map() } = {}) {
   const drawParagraph = jest.spyOn(CanvasKit.Canvas.prototype, 'drawParagraph');
-  const { bytes } = await renderPageWithSkia({ title, subtitle: '', page, pictures }, resources);
+  const content = { title, subtitle: '', page, pictures };
+  const { bytes } = await renderPageWithSkia(content, resources, new AbortController().signal);
   const paragraphs = drawParagraph.mock.calls.map(([paragraph, , y]) => ({
     top: y,
     bottom: y + paragraph.getHeight(),
@@ -104,6 +105,16 @@ test('a long word shrinks instead of breaking', async () => {
 
 test('a glyph that no font has is detected as missing', async () => {
   expect(await findMissingCodePoints('\u{13000}')).toContain(0x13000);
+});
+
+test('a task that is queued during the drawing can abort it', async () => {
+  const [page] = layOutTierImage(buildFlavorRows({ S: 60 }), 'full');
+  const controller = new AbortController();
+  const getPicture = () => void setTimeout(() => controller.abort());
+  const content = { title: 'Summer', subtitle: '', page, pictures: { get: getPicture } };
+  await expect(renderPageWithSkia(content, resources, controller.signal)).rejects.toThrow(
+    'signal aborted',
+  );
 });
 
 test('an undecodable picture is drawn like an absent one', async () => {

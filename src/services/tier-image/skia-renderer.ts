@@ -9,6 +9,7 @@ const JPEG_QUALITY = 95;
 export async function renderPageWithSkia(
   content: TierImageContent,
   { fonts, logoSource }: { fonts: Fonts; logoSource: DataSourceParam },
+  signal: AbortSignal,
 ): Promise<TierImage> {
   const logo = await loadData(logoSource, (data) => Skia.Image.MakeImageFromEncoded(data));
   if (!logo) throw new Error('logoSource is not a decodable image');
@@ -18,10 +19,15 @@ export async function renderPageWithSkia(
   const surface = Skia.Surface.Make(width, height);
   if (!surface) throw new Error(`cannot allocate a surface of ${width} × ${height} pixels`);
 
-  drawPage({ canvas: surface.getCanvas(), fonts }, content, logo);
-  const snapshot = surface.makeImageSnapshot();
-  const bytes = snapshot.encodeToBytes(ImageFormat.JPEG, JPEG_QUALITY);
-  const base64 = snapshot.encodeToBase64(ImageFormat.JPEG, JPEG_QUALITY);
-  [snapshot, surface, logo].forEach((resource) => resource.dispose());
-  return { bytes, dataUri: `data:image/jpeg;base64,${base64}` };
+  try {
+    await drawPage({ canvas: surface.getCanvas(), fonts }, content, logo, signal);
+    const snapshot = surface.makeImageSnapshot();
+    const bytes = snapshot.encodeToBytes(ImageFormat.JPEG, JPEG_QUALITY);
+    const base64 = snapshot.encodeToBase64(ImageFormat.JPEG, JPEG_QUALITY);
+    snapshot.dispose();
+    return { bytes, dataUri: `data:image/jpeg;base64,${base64}` };
+  } finally {
+    surface.dispose();
+    logo.dispose();
+  }
 }

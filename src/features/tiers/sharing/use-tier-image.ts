@@ -10,7 +10,7 @@ export const PICTURE_TIMEOUT_MS = 15_000;
 
 type PageContent = Omit<TierImageContent, 'pictures'>;
 
-async function renderTierImage(services: Services, content: PageContent) {
+async function renderTierImage(services: Services, content: PageContent, signal: AbortSignal) {
   const flavors = content.page.rows.flatMap((row) => row.tiles.map((tile) => tile.flavor));
   const timeout = new Promise<null>((resolve) => setTimeout(resolve, PICTURE_TIMEOUT_MS, null));
   const entries = flavors.map(async (flavor) => {
@@ -19,7 +19,7 @@ async function renderTierImage(services: Services, content: PageContent) {
   });
   const pictures = new Map(await Promise.all(entries));
   return {
-    ...(await services.tierImageRenderer.renderPage({ ...content, pictures })),
+    ...(await services.tierImageRenderer.renderPage({ ...content, pictures }, signal)),
     isArtworkMissing: flavors.some((flavor) => !flavor.isCustom && !pictures.get(flavor.id)),
   };
 }
@@ -29,7 +29,7 @@ export function useTierImage(content: PageContent) {
   const services = useServices();
   return useQuery({
     queryKey: ['tierImage', content],
-    queryFn: () => renderTierImage(services, content),
+    queryFn: ({ signal }) => renderTierImage(services, content, signal),
     networkMode: 'always',
     staleTime: Infinity,
     gcTime: 0,
