@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { Share } from 'react-native';
+import { Platform, Share } from 'react-native';
 
 import type { Sharing } from '../sharing';
 
@@ -17,7 +17,8 @@ export function createSharing(): Sharing {
       if (directory.exists) directory.delete();
     },
     async shareUrl(url) {
-      await Share.share({ message: url });
+      // iOS previews `url` and offers it to browsers and AirDrop as a link. Android ignores `url`.
+      await Share.share(Platform.OS === 'ios' ? { url } : { message: url });
     },
   };
 }
