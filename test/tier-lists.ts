@@ -1,13 +1,29 @@
+import { buildFlavor } from './builders';
+import { buildRows } from './devices';
 import { RECORD_DEFAULTS } from '../src/domain/records/record-kinds';
 import { TIERS } from '../src/domain/tier';
 
-/** All six rows, from the flavor ids of the tiers that have any. */
-export function buildRows(idsByTier = {}) {
-  return TIERS.map((tier) => ({ tier, flavorIds: idsByTier[tier] ?? [] }));
+export const LIST_ID = 'list';
+
+/** All six rows with invented flavors, from their number by tier. */
+export function buildFlavorRows(countsByTier) {
+  return TIERS.map((tier) => ({
+    tier,
+    flavors: Array.from({ length: countsByTier[tier] ?? 0 }, (_, index) =>
+      buildFlavor(`${tier}-${index}`),
+    ),
+  }));
 }
 
 /** A `RecordChange` that creates a tier list. Its name defaults to its id. */
 export function buildTierListChange(id, idsByTier = {}, overrides = {}) {
   const values = { ...RECORD_DEFAULTS.tierList, name: id, rows: buildRows(idsByTier) };
   return { kind: 'tierList', id, values: { ...values, ...overrides } };
+}
+
+/** A `RecordChange` that creates the list `LIST_ID`, named Summer. */
+export function buildSummerListChange(
+  idsByTier = { S: ['monster-mango-loco'], B: ['lipton-peach'] },
+) {
+  return buildTierListChange(LIST_ID, idsByTier, { name: 'Summer' });
 }

@@ -6,6 +6,14 @@ const DEMO = { demo: 'collection' };
 
 const getButton = (page, name) => page.getByRole('button', { name }).first();
 
+/** Focuses `field` and shrinks the viewport by the height of a keyboard. */
+async function openKeyboard(page, field) {
+  const { width, height } = page.viewportSize();
+  await field.focus();
+  await page.setViewportSize({ width, height: height - 300 });
+  await expect(field).toBeInViewport();
+}
+
 captureState('tiers', async ({ page, openApp }) => {
   await openApp('/tiers', DEMO);
   await expect(page.getByText('Summer 2027')).toBeVisible();
@@ -22,6 +30,22 @@ captureState('tiers-new', async ({ page, openApp, t }) => {
   await page.getByRole('radio', { name: t('tiers.scope.category') }).click();
   await page.getByRole('radio', { name: t('flavor.category.energy') }).click();
   await expect(page.getByRole('radio', { name: t('flavor.category.syrup') })).toBeHidden();
+});
+
+captureState('tiers-new-keyboard', async ({ page, openApp, t }) => {
+  await openApp('/tiers', DEMO);
+  await getButton(page, t('tiers.newList')).click();
+  await openKeyboard(page, page.getByRole('textbox', { name: t('tiers.name') }));
+});
+
+captureState('tiers-rename-keyboard', async ({ page, openApp, t }) => {
+  await openApp('/tiers', DEMO);
+  await getButton(page, t('tiers.options', { name: 'Summer 2027' })).click();
+  await getButton(page, t('tiers.rename')).click();
+  const field = page.getByRole('textbox', { name: t('tiers.name') });
+  await field.clear();
+  await field.press('Enter');
+  await openKeyboard(page, field);
 });
 
 captureState('tiers-limit', async ({ page, openApp, t }) => {
@@ -51,6 +75,19 @@ captureState('tier-editor-no-match', async ({ page, openApp, t }) => {
   await openLargeList(page, openApp);
   await page.getByRole('searchbox', { name: t('tiers.pool.search') }).fill('xyzzy');
   await expect(page.getByText(t('tiers.pool.noMatch'))).toBeVisible();
+});
+
+captureState('tier-editor-keyboard', async ({ page, openApp, t }) => {
+  await openApp('/tiers/demo-1', DEMO);
+  const field = page.getByRole('searchbox', { name: t('tiers.pool.search') });
+  await field.fill('lemon');
+  await openKeyboard(page, field);
+});
+
+captureState('tier-editor-add', async ({ page, openApp, t }) => {
+  await openApp('/tiers/demo-1', DEMO);
+  await getButton(page, t('tiers.pool.add')).click();
+  await page.getByRole('dialog').getByRole('searchbox').hover();
 });
 
 captureState('tier-editor-move', async ({ page, openApp, t }) => {

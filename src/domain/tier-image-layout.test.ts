@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { TIERS } from './tier';
 import { layOutTierImage, TIER_IMAGE_FORMATS } from './tier-image-layout';
-import { buildFlavorRows } from '../../test/tier-sharing';
+import { buildFlavorRows } from '../../test/tier-lists';
 
 const LARGE_LIST = { S: 20, A: 60, B: 30, C: 20, D: 15, F: 5 };
 

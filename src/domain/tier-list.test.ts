@@ -9,7 +9,7 @@ import {
   sortRowsByScore,
 } from './tier-list';
 import { buildFlavor, buildStates, NOW, RATINGS_BY_SCORE } from '../../test/builders';
-import { buildRows } from '../../test/tier-lists';
+import { buildRows } from '../../test/devices';
 
 const FLAVORS_BY_ID = indexById([
   buildFlavor('apple', { brandId: 'holy', category: 'booster' }),
@@ -30,7 +30,12 @@ const STATES = buildStates({
 });
 
 function getPoolIds(overrides) {
-  const tierList = { rows: buildRows(), scope: { type: 'all' }, extraFlavorIds: [], ...overrides };
+  const tierList = {
+    rows: buildRows({}),
+    scope: { type: 'all' },
+    extraFlavorIds: [],
+    ...overrides,
+  };
   return getPoolFlavors(tierList, FLAVORS_BY_ID, STATES).map((flavor) => flavor.id);
 }
 
@@ -88,7 +93,7 @@ test('resolveRows omits unknown ids', () => {
 
 describe('autoFillRows', () => {
   test('places the flavors that have a score, best first', () => {
-    const actualRows = autoFillRows(buildRows(), ['apple', 'berry', 'cola', 'date'], STATES);
+    const actualRows = autoFillRows(buildRows({}), ['apple', 'berry', 'cola', 'date'], STATES);
     expect(actualRows).toEqual(buildRows({ S: ['cola', 'apple'], F: ['berry'] }));
   });
 

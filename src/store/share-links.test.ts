@@ -1,13 +1,13 @@
 import { loadRuntime } from './runtime';
 import { publishSnapshot, revokeShareLinks, startShareLinkCleanup } from './share-links';
+import { UNDO_DURATION_MS } from './toast-store';
 import { buildLinkChange, buildRows, createSyncedDevices, syncInOrder } from '../../test/devices';
 import { createTestRuntime } from '../../test/runtime';
-import { buildListChange, LIST_ID } from '../../test/tier-sharing';
-import { UNDO_DURATION_MS } from './toast-store';
+import { buildSummerListChange, LIST_ID } from '../../test/tier-lists';
 
 const SNAPSHOT = { name: 'Summer', rows: buildRows({ S: ['lipton-peach'] }), customFlavors: [] };
 const LIST_DELETION = { kind: 'tierList', id: LIST_ID, values: null };
-const SHARED_LIST = [buildListChange(), buildLinkChange('first'), buildLinkChange('second')];
+const SHARED_LIST = [buildSummerListChange(), buildLinkChange('first'), buildLinkChange('second')];
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());

@@ -1,9 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { buildRatingChange } from '../../../test/builders';
-import { createSyncedDevices, createSyncedServices, syncInOrder } from '../../../test/devices';
+import {
+  createSyncedDevices,
+  createSyncedServices,
+  syncInOrder,
+  buildRows,
+} from '../../../test/devices';
 import { renderApp } from '../../../test/render';
-import { buildRows, buildTierListChange } from '../../../test/tier-lists';
+import { buildTierListChange } from '../../../test/tier-lists';
 
 const FLAVOR_ID = 'monster-mango-loco';
 const RATING = buildRatingChange(FLAVOR_ID, 8);
@@ -49,7 +54,7 @@ test('can be undone', async () => {
   const { user, getRows } = await openSheet([RATING, SUMMER]);
   await user.press(getButton('Add to A tier'));
   await user.press(getButton('Undo'));
-  expect(getRows('Summer')).toEqual(buildRows());
+  expect(getRows('Summer')).toEqual(buildRows({}));
 });
 
 test('without a list, creates one first', async () => {

@@ -21,7 +21,7 @@ interface TierListMenuProps {
   onDelete?: () => void;
 }
 
-/** The button that opens a list's actions. Each action offers Undo. */
+/** The button that opens a list's actions. */
 export function TierListMenu({ tierListId, tierList, onSortAll, onDelete }: TierListMenuProps) {
   const { t } = useTranslation();
   const runtime = useRuntime();

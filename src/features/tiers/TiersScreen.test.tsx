@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildRatingChange } from '../../../test/builders';
+import { buildRows } from '../../../test/devices';
 import { renderApp } from '../../../test/render';
-import { buildRows, buildTierListChange } from '../../../test/tier-lists';
+import { buildTierListChange } from '../../../test/tier-lists';
 
 const SUMMER_IDS = { S: ['monster-mango-loco', 'unknown'], B: ['lipton-peach'] };
 const SUMMER = buildTierListChange('Summer', SUMMER_IDS);

@@ -14,6 +14,7 @@ import { TIER_GAP } from '../../../components/TierRow';
 import type { Flavor } from '../../../domain/flavor';
 import { countFlavors, type FlavorRow } from '../../../domain/tier-list';
 import { useFlavorIndex } from '../../../store/hooks';
+import { useTileLimit } from '../use-tile-limit';
 
 interface BoardProps {
   rows: FlavorRow[];
@@ -40,6 +41,7 @@ export function Board({ rows, poolFlavors, actions, onAutoFill }: BoardProps) {
     scrollRef,
     onMove: actions.onMove,
   });
+  const getTileLimit = useTileLimit(rows);
   const isUnstarted = countFlavors(rows) === 0 && poolFlavors.length > 0;
   const liftedFlavor = liftedId === null ? undefined : flavorsById.get(liftedId);
 
@@ -61,6 +63,7 @@ export function Board({ rows, poolFlavors, actions, onAutoFill }: BoardProps) {
             row={row}
             grid={grid}
             gridTop={getGridTop(grid, tileCounts, rowIndex)}
+            tileLimit={getTileLimit(rowIndex)}
             hint={isUnstarted && rowIndex === 0 ? t('tiers.hint') : undefined}
             values={values}
             handlers={handlers}

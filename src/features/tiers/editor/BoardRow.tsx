@@ -29,6 +29,8 @@ interface BoardRowProps {
   grid: Grid;
   /** The distance from the top of the board's content to the row's first tile. */
   gridTop: number;
+  /** Tiles from this index on are not mounted, but the row has space for them. */
+  tileLimit: number;
   /** Shown in the row, which has to be empty, until a drag starts. */
   hint: string | undefined;
   values: DragValues;
@@ -37,7 +39,16 @@ interface BoardRowProps {
 }
 
 /** A tier whose tiles can be dragged, and which previews the drop of one. */
-export function BoardRow({ row, grid, gridTop, hint, values, handlers, actions }: BoardRowProps) {
+export function BoardRow({
+  row,
+  grid,
+  gridTop,
+  tileLimit,
+  hint,
+  values,
+  handlers,
+  actions,
+}: BoardRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { draggedId, target, scrollOffset, viewportHeight } = values;
@@ -112,7 +123,7 @@ export function BoardRow({ row, grid, gridTop, hint, values, handlers, actions }
                   </AppText>
                 </Animated.View>
               )}
-              {flavors.map((flavor, index) => (
+              {flavors.slice(0, tileLimit).map((flavor, index) => (
                 <BoardTile
                   key={flavor.id}
                   flavor={flavor}

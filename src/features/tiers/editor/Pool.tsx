@@ -101,23 +101,16 @@ export function Pool({ rows, flavors, grid, values, handlers, actions, onAutoFil
           style={styles.tonalButton}
         />
       </View>
-      {results.length > 0 ? (
-        <PoolStrip
-          // The best match and an added flavor come first, so the strip returns to its start.
-          key={`${addedCount}:${query}`}
-          flavors={results}
-          grid={grid}
-          values={values}
-          handlers={handlers}
-          actions={actions}
-        />
-      ) : (
-        <View style={[styles.line, { minHeight: grid.tileSize }]}>
-          <AppText color="secondaryText" isCentered maxFontSizeMultiplier={1.5} style={styles.fill}>
-            {getEmptyMessage()}
-          </AppText>
-        </View>
-      )}
+      <PoolStrip
+        flavors={results}
+        emptyMessage={getEmptyMessage()}
+        // The best match and an added flavor come first.
+        resetKey={`${addedCount}:${query}`}
+        grid={grid}
+        values={values}
+        handlers={handlers}
+        actions={actions}
+      />
       <Animated.View style={[StyleSheet.absoluteFill, styles.outline, outlineStyle]} />
       {isAdding && (
         <AddFlavorSheet

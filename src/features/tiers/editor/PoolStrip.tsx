@@ -1,7 +1,9 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
+  useAnimatedRef,
   useAnimatedScrollHandler,
   useAnimatedStyle,
   useSharedValue,
@@ -12,6 +14,7 @@ import type { DragValues } from './drag-values';
 import { TileButton, type TileActions } from './TileButton';
 import type { DragHandlers } from './use-drag-controller';
 import { useDragGesture } from './use-drag-gesture';
+import { AppText } from '../../../components/AppText';
 import type { Flavor } from '../../../domain/flavor';
 import { SPACING } from '../../../theme/tokens';
 
@@ -42,6 +45,9 @@ function PoolTile({ flavor, grid, draggedId, actions }: PoolTileProps) {
 
 interface PoolStripProps {
   flavors: readonly Flavor[];
+  emptyMessage: string;
+  /** The strip returns to its start when this changes. */
+  resetKey: string;
   grid: Grid;
   values: DragValues;
   handlers: DragHandlers;
@@ -49,12 +55,27 @@ interface PoolStripProps {
 }
 
 /** The pool's horizontally scrolling tiles. It has to be a direct child of the pool's panel. */
-export function PoolStrip({ flavors, grid, values, handlers, actions }: PoolStripProps) {
+export function PoolStrip({
+  flavors,
+  emptyMessage,
+  resetKey,
+  grid,
+  values,
+  handlers,
+  actions,
+}: PoolStripProps) {
   const { draggedId, viewportHeight } = values;
+  const listRef = useAnimatedRef<Animated.FlatList<Flavor>>();
   const stripTop = useSharedValue(0);
   const stripOffset = useSharedValue(0);
   const trackScroll = useAnimatedScrollHandler((event) => stripOffset.set(event.contentOffset.x));
   const flavorIds = flavors.map((flavor) => flavor.id);
+  const isEmpty = flavors.length === 0;
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    stripOffset.set(0);
+  }, [resetKey, isEmpty, listRef, stripOffset]);
 
   const gesture = useDragGesture(handlers, (point: Point) => {
     'worklet';
@@ -71,6 +92,7 @@ export function PoolStrip({ flavors, grid, values, handlers, actions }: PoolStri
       <GestureDetector gesture={gesture}>
         <View collapsable={false}>
           <Animated.FlatList
+            ref={listRef}
             horizontal
             data={flavors}
             renderItem={({ item }) => (
@@ -89,8 +111,18 @@ export function PoolStrip({ flavors, grid, values, handlers, actions }: PoolStri
           />
         </View>
       </GestureDetector>
+      {isEmpty && (
+        <View style={[styles.content, styles.empty, { minHeight: grid.tileSize }]}>
+          <AppText color="secondaryText" isCentered maxFontSizeMultiplier={1.5}>
+            {emptyMessage}
+          </AppText>
+        </View>
+      )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ content: { paddingHorizontal: STRIP_PADDING } });
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: STRIP_PADDING },
+  empty: { justifyContent: 'center' },
+});

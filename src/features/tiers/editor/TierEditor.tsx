@@ -10,6 +10,7 @@ import { IconButton } from '../../../components/IconButton';
 import { Screen, StackHeader } from '../../../components/Screen';
 import type { Flavor } from '../../../domain/flavor';
 import type { TierList } from '../../../domain/records/record-kinds';
+import { TIERS } from '../../../domain/tier';
 import {
   END_INDEX,
   getPoolFlavors,
@@ -33,6 +34,10 @@ export function TierEditor({ tierListId, tierList }: { tierListId: string; tierL
   const { edits } = useStore(editor);
   const [selectedFlavor, setSelectedFlavor] = useState<Flavor | null>(null);
   const rows = resolveRows(tierList.rows, flavorsById);
+  const accessibilityActions = TIERS.map((tier) => ({
+    name: tier,
+    label: t('tiers.move.toTier', { tier }),
+  }));
 
   const describePosition = (position: TierPosition | null) => {
     if (position === null) return t('tiers.pool.location');
@@ -82,7 +87,7 @@ export function TierEditor({ tierListId, tierList }: { tierListId: string; tierL
       <Board
         rows={rows}
         poolFlavors={getPoolFlavors(tierList, flavorsById, states)}
-        actions={{ onPress: setSelectedFlavor, onMove: moveFlavor }}
+        actions={{ onPress: setSelectedFlavor, onMove: moveFlavor, accessibilityActions }}
         onAutoFill={autoFillRows}
       />
       {selectedFlavor && (

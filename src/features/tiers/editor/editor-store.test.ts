@@ -2,12 +2,12 @@ import * as fc from 'fast-check';
 
 import { createEditorStore } from './editor-store';
 import { buildRatingChange, buildStateChange, NOW } from '../../../../test/builders';
+import { buildRows } from '../../../../test/devices';
 import { createTestRuntime } from '../../../../test/runtime';
-import { buildRows, buildTierListChange } from '../../../../test/tier-lists';
+import { buildTierListChange, LIST_ID } from '../../../../test/tier-lists';
 import { TIERS } from '../../../domain/tier';
 import { getPoolFlavors } from '../../../domain/tier-list';
 
-const LIST_ID = 'list';
 const MANGO = 'monster-mango-loco';
 const PEACH = 'lipton-peach';
 const UNTRIED_ID = 'holy-apple-alligator';
@@ -79,6 +79,13 @@ test('a move that changes nothing adds no undo step', async () => {
   const { editor } = await openEditor();
   editor.moveFlavor(MANGO, { tier: 'A', index: 1 });
   expect(editor.getState().edits).toEqual([]);
+});
+
+test('a flavor that no longer exists is not placed', async () => {
+  const { editor, getTierList } = await openEditor();
+  const initialList = getTierList();
+  editor.moveFlavor('deleted', { tier: 'S', index: 0 });
+  expect(getTierList()).toEqual(initialList);
 });
 
 test('undo does not overwrite a later change from elsewhere', async () => {

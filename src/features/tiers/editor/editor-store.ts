@@ -63,8 +63,9 @@ export function createEditorStore(runtime: Runtime, tierListId: string) {
   return {
     ...store,
     undoEdit,
-    /** A null `position` is the pool. */
+    /** A null `position` is the pool. Sync can delete the flavor during its drag. */
     moveFlavor: (flavorId: string, position: TierPosition | null) =>
+      getFlavorsById().has(flavorId) &&
       applyEdit((tierList) =>
         position === null
           ? moveToPool(tierList, flavorId)

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
 import {
   scrollTo,
   useFrameCallback,
@@ -28,6 +29,9 @@ import { useServices } from '../../../store/hooks';
 
 /** A lifted tile changes its target, or scrolls the board, only after moving this far. */
 const MIN_DRAG_DISTANCE = 12;
+
+/** A tile from the pool crosses the bottom edge on its way up, which must not scroll the board. */
+const AUTO_SCROLL_DELAY_MS = 200;
 
 export interface DragSource {
   flavorId: string;
@@ -64,6 +68,7 @@ export function useDragController({ values, grid, tileCounts, scrollRef, onMove 
   const { draggedId, target, tileOrigin, elevation, scrollOffset, viewportHeight } = values;
   const activeSource = useSharedValue<DragSource | null>(null);
   const hasMoved = useSharedValue(false);
+  const timeAtEdgeMs = useSharedValue(0);
   // An object, so that the effect below also runs when a start and an end render as one batch.
   const [lifted, setLifted] = useState<{ flavorId: string | null }>({ flavorId: null });
 
@@ -71,6 +76,8 @@ export function useDragController({ values, grid, tileCounts, scrollRef, onMove 
 
   const handleLift = (flavorId: string) => {
     device.playHaptic('impact');
+    // After a search in the pool, the keyboard leaves little or none of the board visible.
+    Keyboard.dismiss();
     setLifted({ flavorId });
   };
 
@@ -121,6 +128,7 @@ export function useDragController({ values, grid, tileCounts, scrollRef, onMove 
     if (draggedId.get() !== null) return false;
     activeSource.set(source);
     hasMoved.set(false);
+    timeAtEdgeMs.set(0);
     tileOrigin.set(source.origin);
     target.set(source.position);
     draggedId.set(source.flavorId);
@@ -155,10 +163,11 @@ export function useDragController({ values, grid, tileCounts, scrollRef, onMove 
     const source = activeSource.get();
     if (!source || !hasMoved.get()) return;
     const speed = getAutoScrollSpeed(tileOrigin.get().y + grid.tileSize / 2, viewportHeight.get());
-    if (speed === 0) return;
+    const frameDurationMs = timeSincePreviousFrame ?? 0;
+    timeAtEdgeMs.set(speed === 0 ? 0 : timeAtEdgeMs.get() + frameDurationMs);
+    if (timeAtEdgeMs.get() < AUTO_SCROLL_DELAY_MS) return;
     const maxOffset = getContentHeight(grid, tileCounts) - viewportHeight.get();
-    const distance = speed * (timeSincePreviousFrame ?? 0);
-    scrollOffset.set(clampValue(scrollOffset.get() + distance, 0, maxOffset));
+    scrollOffset.set(clampValue(scrollOffset.get() + speed * frameDurationMs, 0, maxOffset));
     scrollTo(scrollRef, 0, scrollOffset.get(), false);
     updateTarget(source);
   }, false);

@@ -8,7 +8,8 @@ export const LONG_PRESS_MS = 250;
 
 /**
  * The gesture of one area of tiles: a long press starts a drag, and an earlier swipe scrolls.
- * `findSource` is a worklet that returns the tile at a point of the area.
+ * `findSource` is a worklet that returns the tile at a point of the area. The area has to stay
+ * mounted as long as the board, because a gesture that unmounts would never end its drag.
  */
 export function useDragGesture(
   { startDrag, updateDrag, endDrag }: DragHandlers,

@@ -4,7 +4,7 @@ import { buildLargeCatalog } from '../../../../test/catalogs';
 import { buildLinkChange, buildRows } from '../../../../test/devices';
 import { createFakeServices } from '../../../../test/fakes/services';
 import { advanceTime, renderApp } from '../../../../test/render';
-import { buildListChange, LIST_ID } from '../../../../test/tier-sharing';
+import { buildSummerListChange, LIST_ID } from '../../../../test/tier-lists';
 
 const NOTICE = 'Anyone with the link can see this list';
 const FAILURE = "Couldn't create link, try again";
@@ -18,7 +18,7 @@ async function pressButtons(user, ...names) {
   }
 }
 
-async function openSheet({ changes = [buildListChange()], services } = {}) {
+async function openSheet({ changes = [buildSummerListChange()], services } = {}) {
   const app = await renderApp({ path: `tiers/${LIST_ID}`, changes, services });
   await pressButtons(app.user, 'Share');
   return app;
@@ -47,7 +47,7 @@ test('shows the notice only before the first share', async () => {
 });
 
 test('omits ids that this device does not know', async () => {
-  const changes = [buildListChange({ S: ['not-synced-yet', 'lipton-peach'] })];
+  const changes = [buildSummerListChange({ S: ['not-synced-yet', 'lipton-peach'] })];
   const { user, services } = await openSheet({ changes });
   await shareFirstLink(user);
   expect(services.api.createTierList.mock.lastCall[0].rows).toEqual(
@@ -77,20 +77,22 @@ test('closing the sheet during the request does not open the share sheet', async
 });
 
 test('an empty list cannot be shared', async () => {
-  await openSheet({ changes: [buildListChange({})] });
+  await openSheet({ changes: [buildSummerListChange({})] });
   expect(getButton('Share link, Place a flavor in a tier first.')).toBeDisabled();
 });
 
 test('a list of 1,001 flavors names the limit', async () => {
   const catalog = buildLargeCatalog(2);
-  const changes = [buildListChange({ A: catalog.flavors.slice(0, 1001).map(({ id }) => id) })];
+  const changes = [
+    buildSummerListChange({ A: catalog.flavors.slice(0, 1001).map(({ id }) => id) }),
+  ];
   await openSheet({ changes, services: createFakeServices({ catalog }) });
   expect(screen.getByLabelText(/^Share link, A link holds up to 1,000 flavors/)).toBeDisabled();
 });
 
 describe('Stop sharing', () => {
   const changes = [
-    buildListChange(),
+    buildSummerListChange(),
     buildLinkChange('first'),
     buildLinkChange('second'),
     buildLinkChange('other', 'other-list'),

@@ -4,7 +4,7 @@ import { buildCatalogFlavor, buildRatingChange } from '../../../../test/builders
 import { buildRows } from '../../../../test/devices';
 import { createFakeServices } from '../../../../test/fakes/services';
 import { advanceTime, renderApp } from '../../../../test/render';
-import { buildListChange } from '../../../../test/tier-sharing';
+import { buildSummerListChange } from '../../../../test/tier-lists';
 import { MAX_TIER_LISTS, resolveRows } from '../../../domain/tier-list';
 import { ApiError } from '../../../services/api/api';
 
@@ -52,7 +52,7 @@ test('Save a copy creates a list with every flavor in its tier', async () => {
 
 test('Save a copy at the list limit explains it and saves nothing', async () => {
   const changes = Array.from({ length: MAX_TIER_LISTS }, (_, index) => ({
-    ...buildListChange(),
+    ...buildSummerListChange(),
     id: `list-${index}`,
   }));
   const { user, runtime } = await openLink({ changes });

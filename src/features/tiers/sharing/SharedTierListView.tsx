@@ -18,6 +18,7 @@ import type { SharedTierList } from '../../../services/api/api';
 import { useCatalogState, useFlavorIndex, useRuntime } from '../../../store/hooks';
 import { saveSnapshotCopy } from '../../../store/share-links';
 import { SPACING } from '../../../theme/tokens';
+import { useTileLimit } from '../use-tile-limit';
 
 export function SharedTierListView({ list }: { list: SharedTierList }) {
   const { t } = useTranslation();
@@ -29,6 +30,7 @@ export function SharedTierListView({ list }: { list: SharedTierList }) {
 
   const { flavorsById, foreignFlavors } = resolveSnapshot(list, useFlavorIndex().flavorsById);
   const rows = resolveRows(list.rows, flavorsById);
+  const getTileLimit = useTileLimit(rows);
   const entryCount = list.rows.flatMap((row) => row.flavorIds).length;
   const unknownCount = entryCount - countFlavors(rows);
   const hasUnknownFlavors = unknownCount > 0;
@@ -65,9 +67,9 @@ export function SharedTierListView({ list }: { list: SharedTierList }) {
           <AppText variant="secondary">{t('tierSharing.viewer.scoreHint')}</AppText>
         </View>
         <View style={styles.rows}>
-          {rows.map(({ tier, flavors }) => (
+          {rows.map(({ tier, flavors }, rowIndex) => (
             <TierRow key={tier} tier={tier}>
-              {flavors.map((flavor) => (
+              {flavors.slice(0, getTileLimit(rowIndex)).map((flavor) => (
                 <SharedTile
                   key={flavor.id}
                   flavor={flavor}

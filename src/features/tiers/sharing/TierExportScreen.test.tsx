@@ -5,9 +5,12 @@ import { buildStarterCatalog } from '../../../../test/catalogs';
 import { buildCreation } from '../../../../test/devices';
 import { createFakeServices } from '../../../../test/fakes/services';
 import { advanceTime, renderApp } from '../../../../test/render';
-import { buildListChange, LIST_ID } from '../../../../test/tier-sharing';
+import { buildSummerListChange, LIST_ID } from '../../../../test/tier-lists';
 
-async function openExport({ services = createFakeServices(), changes = [buildListChange()] } = {}) {
+async function openExport({
+  services = createFakeServices(),
+  changes = [buildSummerListChange()],
+} = {}) {
   const app = await renderApp({ path: `tiers/${LIST_ID}/export`, services, changes });
   await advanceTime(10);
   return app;
@@ -38,7 +41,7 @@ test('renders the selected size', async () => {
 
 test('shares the selected page of a long list', async () => {
   const catalog = buildStarterCatalog();
-  const changes = [buildListChange({ A: catalog.flavors.slice(0, 60).map(({ id }) => id) })];
+  const changes = [buildSummerListChange({ A: catalog.flavors.slice(0, 60).map(({ id }) => id) })];
   const { user, services } = await openExport({
     services: createFakeServices({ catalog }),
     changes,
@@ -55,7 +58,7 @@ test('uses the artwork of a catalog flavor and the photo of a custom flavor', as
   services.photos.files.set('yuzu.jpg', 'photo');
   const changes = [
     buildCreation('customFlavor', 'yuzu', { photoFileNames: ['yuzu.jpg'] }),
-    buildListChange({ S: ['lipton-peach', 'yuzu'] }),
+    buildSummerListChange({ S: ['lipton-peach', 'yuzu'] }),
   ];
   await openExport({ services, changes });
   expect(Object.fromEntries(getLastContent(services).pictures)).toEqual({
@@ -97,6 +100,6 @@ test('reports that the share sheet did not open', async () => {
 });
 
 test('an empty list says what to do', async () => {
-  await openExport({ changes: [buildListChange({})] });
+  await openExport({ changes: [buildSummerListChange({})] });
   expect(screen.getByText('Place a flavor in a tier first.')).toBeOnTheScreen();
 });
