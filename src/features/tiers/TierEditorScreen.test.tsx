@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
+import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 
 import { buildRatingChange, buildStateChange, NOW } from '../../../test/builders';
 import { advanceTime, renderApp } from '../../../test/render';
@@ -92,6 +93,37 @@ describe('Move to…', () => {
     await user.press(getRadio('C tier'));
     await user.press(getButton('Undo move'));
     expect(getButton('Peach, Lipton, A tier, position 2')).toBeOnTheScreen();
+  });
+});
+
+describe('a drag from the pool to the top of the board', () => {
+  async function startDrag() {
+    const app = await openEditor({}, [buildRatingChange(PEACH, 6)]);
+    const layout = { x: 0, y: 0, width: 390, height: 500 };
+    await fireEvent(screen.getByTestId('tier-board'), 'layout', { nativeEvent: { layout } });
+    const gesture = createGestureController('drag-pool');
+    await act(() => {
+      gesture.begin();
+      gesture.activate({ x: 40, y: 30, absoluteX: 40, absoluteY: 630 });
+      gesture.update({ absoluteX: 100, absoluteY: 140 });
+    });
+    await advanceTime();
+    return { ...app, gesture };
+  }
+
+  test('places the flavor although a search has removed its tile', async () => {
+    const { user, gesture } = await startDrag();
+    await user.paste(screen.getByLabelText('Find a flavor'), 'xyzzy');
+    await act(() => gesture.end());
+    await advanceTime(500);
+    expect(getButton('Peach, Lipton, S tier, position 1')).toBeOnTheScreen();
+  });
+
+  test('changes nothing when the system cancels it', async () => {
+    const { gesture } = await startDrag();
+    await act(() => gesture.cancel());
+    await advanceTime(500);
+    expect(getButton('Peach, Lipton, unplaced')).toBeOnTheScreen();
   });
 });
 

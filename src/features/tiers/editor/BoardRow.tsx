@@ -88,7 +88,7 @@ export function BoardRow({
     };
   });
 
-  const gesture = useDragGesture(handlers, (point: Point) => {
+  const gesture = useDragGesture(`drag-${tier}`, handlers, (point: Point) => {
     'worklet';
     const column = Math.floor(point.x / grid.pitch);
     const line = Math.floor(point.y / grid.pitch);

@@ -77,7 +77,7 @@ export function PoolStrip({
     stripOffset.set(0);
   }, [resetKey, isEmpty, listRef, stripOffset]);
 
-  const gesture = useDragGesture(handlers, (point: Point) => {
+  const gesture = useDragGesture('drag-pool', handlers, (point: Point) => {
     'worklet';
     const firstLeft = STRIP_PADDING - stripOffset.get();
     const index = Math.floor((point.x - firstLeft) / grid.pitch);

@@ -12,12 +12,14 @@ export const LONG_PRESS_MS = 250;
  * mounted as long as the board, because a gesture that unmounts would never end its drag.
  */
 export function useDragGesture(
+  testID: string,
   { startDrag, updateDrag, endDrag }: DragHandlers,
   findSource: (point: Point) => DragSource | null,
 ) {
   // In window coordinates, because auto-scroll moves the area under the finger.
   const pressPoint = useSharedValue<Point | null>(null);
   return usePanGesture({
+    testID,
     activateAfterLongPress: LONG_PRESS_MS,
     maxPointers: 1,
     onActivate: ({ x, y, absoluteX, absoluteY }) => {
