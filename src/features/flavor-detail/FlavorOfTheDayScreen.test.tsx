@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildStateChange, NOW } from '../../../test/builders';
+import { openDeepLink } from '../../../test/deep-link';
 import { createFakeServices } from '../../../test/fakes/services';
 import { advanceTime, renderApp } from '../../../test/render';
 import { getEpochDay } from '../../domain/flavor-of-the-day';
@@ -40,4 +41,11 @@ test('leads to the catalog if nothing is a favorite or tried', async () => {
   expect(screen.getByRole('heading', { name: 'No flavor of the day yet' })).toBeOnTheScreen();
   await user.press(screen.getByRole('button', { name: 'Browse the catalog' }));
   expect(screen.getByRole('searchbox')).toBeOnTheScreen();
+});
+
+test('a first favorite does not replace the screen that covers the empty state', async () => {
+  const { runtime } = await renderApp({ path: 'flavor-of-the-day' });
+  await openDeepLink('backup');
+  await act(() => runtime.records.write(FAVORITES));
+  expect(screen.getByRole('heading', { name: 'Backup and export' })).toBeOnTheScreen();
 });

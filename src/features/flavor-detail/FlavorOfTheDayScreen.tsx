@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -17,13 +18,15 @@ import { useFlavorIndex, useFlavorStates, useServices } from '../../store/hooks'
 export function FlavorOfTheDayScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const isFocused = useIsFocused();
   const { clock } = useServices();
   const candidates = listDailyCandidates(useFlavorIndex().flavorsById, useFlavorStates());
   const flavorId = selectFlavorOfTheDay(candidates, getEpochDay(clock.now()))?.id;
 
   useEffect(() => {
-    if (flavorId !== undefined) navigation.replace('FlavorDetail', { flavorId });
-  }, [flavorId, navigation]);
+    // `replace` acts on the top screen, which is another one while this one is covered.
+    if (isFocused && flavorId !== undefined) navigation.replace('FlavorDetail', { flavorId });
+  }, [flavorId, isFocused, navigation]);
 
   if (flavorId !== undefined) return <Screen />;
   return (

@@ -44,12 +44,25 @@ test.each([
   expect(getNoteField().props.value).toBe(expected);
 });
 
-test('a choice on the other device ends the conflict here', async () => {
-  const { runtime, tablet } = await renderConflict();
-  await syncInOrder(tablet);
-  tablet.records.write([buildStateChange(FLAVOR_ID, { note: 'From the tablet' })]);
-  await act(() => syncInOrder(tablet, runtime));
-  expect(getNoteField().props.value).toBe('From the tablet');
+describe('a choice on the other device', () => {
+  async function renderResolvedConflict() {
+    const { runtime, tablet } = await renderConflict();
+    await syncInOrder(tablet);
+    tablet.records.write([buildStateChange(FLAVOR_ID, { note: 'From the tablet' })]);
+    await act(() => syncInOrder(tablet, runtime));
+    return runtime;
+  }
+
+  test('ends the conflict here', async () => {
+    await renderResolvedConflict();
+    expect(getNoteField().props.value).toBe('From the tablet');
+  });
+
+  test('is not asked for again after the next edit', async () => {
+    const { records } = await renderResolvedConflict();
+    await act(() => records.write([buildStateChange(FLAVOR_ID, { note: 'Edited' })]));
+    expect(getNoteField().props.value).toBe('Edited');
+  });
 });
 
 test('a conflict that arrives during typing offers the draft and the other note', async () => {

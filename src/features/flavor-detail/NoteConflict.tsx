@@ -29,6 +29,8 @@ function useNoteChoices(flavorId: string) {
   const isLocal = (version: FieldVersion) => version.replicaId === runtime.records.replicaId;
   const isDraftSaved = storedVersions.length === 1 && storedVersions.every(isLocal);
   const supersededVersions = isDraftSaved ? conflictVersions.filter((item) => !isLocal(item)) : [];
+  const isResolvedElsewhere = conflictVersions.length > 0 && !hasConflict && !isDraftSaved;
+  if (isResolvedElsewhere) setConflictVersions([]);
 
   return {
     versions: getDistinctVersions([...storedVersions, ...supersededVersions]),

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { openDeepLink } from '../../../test/deep-link';
 import {
   buildCreation,
   buildRows,
@@ -44,5 +45,11 @@ test('closing the sheet keeps both versions', async () => {
   const { user, runtime } = await renderConflict();
   await user.press(screen.getByRole('button', { name: 'Close' }));
   expect(runtime.records.getState().storedRecords.get('tierList:list').fields.rows).toHaveLength(2);
+  expect(screen.queryByText('This list was edited on two devices')).toBeNull();
+});
+
+test('the sheet does not cover another screen', async () => {
+  await renderConflict();
+  await openDeepLink('backup');
   expect(screen.queryByText('This list was edited on two devices')).toBeNull();
 });

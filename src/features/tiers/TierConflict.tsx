@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -45,10 +46,11 @@ function RowsPreview({ rows }: { rows: Rows }) {
 export function TierConflict({ tierListId }: { tierListId: string }) {
   const { t } = useTranslation();
   const { records } = useRuntime();
+  const isFocused = useIsFocused();
   const storedVersions = useFieldVersions('tierList', tierListId);
   const [dismissedVersions, setDismissedVersions] = useState<FieldVersion[] | null>(null);
   const versions = getDistinctVersions(storedVersions);
-  if (versions.length <= 1 || storedVersions === dismissedVersions) return null;
+  if (!isFocused || versions.length <= 1 || storedVersions === dismissedVersions) return null;
 
   const differingRows = getDifferingRows(versions.map((version) => version.value as Rows));
   const keepRows = (rows: Rows) =>
