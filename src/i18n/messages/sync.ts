@@ -60,7 +60,7 @@ export const sync = defineMessages({
       action: 'Delete my data',
       title: 'Delete all your data?',
       message:
-        'Your ratings, notes, photos, lists and cards are removed from this device and from every device that you sync with, now or later. Your community scores and shared links go too. This can’t be undone.',
+        'Your ratings, notes, photos, lists, cards, community scores and shared links are deleted, also on every device you sync with. This can’t be undone.',
       confirm: 'Delete everything',
       backUpFirst: 'Make a backup first',
       done: 'Your data is deleted from this device',
@@ -77,7 +77,7 @@ export const sync = defineMessages({
     incomplete: 'Fast alles aktuell',
     failed: 'Nicht synchronisiert',
     syncNow: 'Jetzt synchronisieren',
-    turnOn: 'Synchronisierung einschalten',
+    turnOn: 'Jetzt einschalten',
     turnOff: 'Auf diesem Gerät ausschalten',
     consentFailed: 'Dein Google-Konto ist nicht erreichbar. Versuche es erneut.',
     synced: {
@@ -130,7 +130,7 @@ export const sync = defineMessages({
       action: 'Meine Daten löschen',
       title: 'Alle deine Daten löschen?',
       message:
-        'Deine Bewertungen, Notizen, Fotos, Listen und Karten werden von diesem Gerät entfernt und von jedem, mit dem du jetzt oder später synchronisierst. Auch deine Community-Wertungen und geteilten Links verschwinden. Das lässt sich nicht rückgängig machen.',
+        'Bewertungen, Notizen, Fotos, Listen, Karten, Community-Wertungen und geteilte Links werden endgültig gelöscht, auch auf jedem Gerät, mit dem du synchronisierst.',
       confirm: 'Alles löschen',
       backUpFirst: 'Zuerst sichern',
       done: 'Deine Daten sind von diesem Gerät gelöscht',
@@ -201,7 +201,7 @@ export const sync = defineMessages({
       action: 'Eliminar mis datos',
       title: '¿Eliminar todos tus datos?',
       message:
-        'Tus valoraciones, notas, fotos, listas y cartas se eliminan de este dispositivo y de todos los que sincronices, ahora o más adelante. También tus puntuaciones de la comunidad y los enlaces compartidos. No se puede deshacer.',
+        'Se eliminan para siempre valoraciones, notas, fotos, listas, cartas, enlaces y votos de la comunidad, también en los dispositivos que sincronices.',
       confirm: 'Eliminar todo',
       backUpFirst: 'Hacer antes una copia',
       done: 'Tus datos se han eliminado de este dispositivo',
@@ -273,7 +273,7 @@ export const sync = defineMessages({
       action: 'Mijn gegevens verwijderen',
       title: 'Al je gegevens verwijderen?',
       message:
-        'Je beoordelingen, notities, foto’s, lijsten en kaarten verdwijnen van dit apparaat en van elk apparaat waarmee je nu of later synchroniseert. Ook je communityscores en gedeelde links verdwijnen. Dit kun je niet ongedaan maken.',
+        'Je beoordelingen, notities, foto’s, lijsten, kaarten, communityscores en gedeelde links verdwijnen voorgoed, ook van elk apparaat waarmee je synchroniseert.',
       confirm: 'Alles verwijderen',
       backUpFirst: 'Eerst een back-up maken',
       done: 'Je gegevens zijn van dit apparaat verwijderd',
@@ -292,7 +292,7 @@ export const sync = defineMessages({
     incomplete: 'Gairebé al dia',
     failed: 'No s’ha pogut sincronitzar',
     syncNow: 'Sincronitza ara',
-    turnOn: 'Activa la sincronització',
+    turnOn: 'Activa-la ara',
     turnOff: 'Desactiva en aquest dispositiu',
     consentFailed: 'No s’ha pogut accedir al teu compte de Google. Torna-ho a provar.',
     synced: {
@@ -345,7 +345,7 @@ export const sync = defineMessages({
       action: 'Suprimeix les meves dades',
       title: 'Vols suprimir totes les dades?',
       message:
-        'Les valoracions, notes, fotos, llistes i cartes se suprimeixen d’aquest dispositiu i de tots els que sincronitzis, ara o més endavant. També les puntuacions de la comunitat i els enllaços compartits. No es pot desfer.',
+        'Perdràs per sempre valoracions, notes, fotos, llistes, cartes, enllaços i vots de la comunitat, també als dispositius que sincronitzis.',
       confirm: 'Suprimeix-ho tot',
       backUpFirst: 'Fes-ne primer una còpia',
       done: 'Les dades s’han suprimit d’aquest dispositiu',
