@@ -32,7 +32,7 @@ export interface FlavorReferences {
   tierList: ReadonlyMap<string, TierList>;
 }
 
-export function isPlaced({ rows }: TierList, flavorId: string): boolean {
+export function isPlaced({ rows }: Pick<TierList, 'rows'>, flavorId: string): boolean {
   return rows.some((row) => row.flavorIds.includes(flavorId));
 }
 

@@ -1,8 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildRatingChange, buildStateChange } from '../../../test/builders';
 import { buildCustomFlavorChange, CUSTOM_ID } from '../../../test/custom-flavors';
+import { createSyncedDevices, createSyncedServices, syncInOrder } from '../../../test/devices';
 import { renderApp } from '../../../test/render';
+import { buildTierListChange } from '../../../test/tier-lists';
 
 const TARGET_ID = 'lipton-peach';
 
@@ -81,5 +83,44 @@ describe('the merge', () => {
       buildStateChange(TARGET_ID, { note: 'b'.repeat(1500) }),
     ]);
     expect(queryHeading('The notes don’t fit together')).toBeOnTheScreen();
+  });
+});
+
+describe('with a sync conflict', () => {
+  const MERGE = 'Merge into catalog flavor';
+  const buildNotes = (id) => ['Sweet', 'Fizzy'].map((note) => buildStateChange(id, { note }));
+  const buildLists = (...versions) => versions.map((ids) => buildTierListChange('Summer', ids));
+
+  async function pressDuringConflict(buttonName, [olderChange, newerChange]) {
+    const { files, devices } = await createSyncedDevices(1);
+    devices[0].records.write([olderChange]);
+    await syncInOrder(devices[0]);
+    const services = createSyncedServices(files);
+    services.clock.time += 1000;
+    const changes = [buildCustomFlavorChange({ name: 'Peach', brand: 'Lipton' }), newerChange];
+    const app = await renderApp({ path: `flavors/${CUSTOM_ID}`, services, changes });
+    await act(app.runtime.sync.syncNow);
+    await app.user.press(getButton(buttonName));
+    return app;
+  }
+
+  test.each([
+    ['Delete', 'its note', buildNotes(CUSTOM_ID)],
+    ['Delete', 'a list that has it', buildLists({ S: [TARGET_ID] }, { S: [CUSTOM_ID] })],
+    [MERGE, 'the note of the catalog flavor', buildNotes(TARGET_ID)],
+    [
+      MERGE,
+      'a list whose older version has it',
+      buildLists({ S: [CUSTOM_ID] }, { S: [TARGET_ID] }),
+    ],
+  ])('%s first leads to the versions of %s', async (buttonName, _, changes) => {
+    const { user } = await pressDuringConflict(buttonName, changes);
+    await user.press(getButton('Show versions'));
+    expect(screen.getAllByRole('button', { name: /^Keep this version/ })).toHaveLength(2);
+  });
+
+  test('Delete ignores a list without the flavor', async () => {
+    await pressDuringConflict('Delete', buildLists({ S: [TARGET_ID] }, { F: [TARGET_ID] }));
+    expect(getButton('Delete flavor')).toBeOnTheScreen();
   });
 });

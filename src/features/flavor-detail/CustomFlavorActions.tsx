@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ConflictGuard } from './ConflictGuard';
 import { MergeOffer } from './MergeOffer';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
@@ -45,15 +46,17 @@ export function CustomFlavorActions({ flavor }: { flavor: Flavor }) {
         />
       </View>
       {isConfirming && (
-        <Dialog
-          title={t('customFlavor.deleteTitle', { name: flavor.name })}
-          message={t('customFlavor.deleteMessage')}
-          actions={[
-            { label: t('customFlavor.deleteFlavor'), variant: 'danger', onPress: deleteFlavor },
-            { label: t('common.cancel'), variant: 'text', onPress: closeDialog },
-          ]}
-          onClose={closeDialog}
-        />
+        <ConflictGuard customFlavorId={flavor.id} onClose={closeDialog}>
+          <Dialog
+            title={t('customFlavor.deleteTitle', { name: flavor.name })}
+            message={t('customFlavor.deleteMessage')}
+            actions={[
+              { label: t('customFlavor.deleteFlavor'), variant: 'danger', onPress: deleteFlavor },
+              { label: t('common.cancel'), variant: 'text', onPress: closeDialog },
+            ]}
+            onClose={closeDialog}
+          />
+        </ConflictGuard>
       )}
     </>
   );

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { ConflictGuard } from './ConflictGuard';
 import { AppText } from '../../components/AppText';
 import { Button, type ButtonProps } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
@@ -82,6 +83,7 @@ export function MergeOffer({ flavor }: { flavor: Flavor }) {
   const { flavors } = useFlavorIndex();
   const assignments = useRecords((state) => state.barcode);
   const [isConfirming, setIsConfirming] = useState(false);
+  const closeDialog = () => setIsConfirming(false);
   const target = findMergeTarget(flavor, flavors, assignments);
 
   if (!target) return null;
@@ -98,7 +100,9 @@ export function MergeOffer({ flavor }: { flavor: Flavor }) {
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
-        <MergeDialog flavor={flavor} target={target} onClose={() => setIsConfirming(false)} />
+        <ConflictGuard customFlavorId={flavor.id} targetId={target.id} onClose={closeDialog}>
+          <MergeDialog flavor={flavor} target={target} onClose={closeDialog} />
+        </ConflictGuard>
       )}
     </Panel>
   );

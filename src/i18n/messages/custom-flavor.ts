@@ -51,6 +51,12 @@ export const customFlavor = defineMessages({
     },
     merge: 'Merge',
     merged: 'Merged into the catalog flavor',
+    conflict: {
+      title: 'Choose a version first',
+      note: 'A note that this affects was edited on two devices. Choose which version to keep, then try again.',
+      list: 'A tier list with this flavor was edited on two devices. Choose which version to keep, then try again.',
+      show: 'Show versions',
+    },
     notesTooLongTitle: 'The notes don’t fit together',
     notesTooLongMessage:
       'Both flavors have a note, and together they exceed {{limit, number}} characters. Shorten one, then merge.',
@@ -106,6 +112,12 @@ export const customFlavor = defineMessages({
     },
     merge: 'Zusammenführen',
     merged: 'Mit der Katalogsorte zusammengeführt',
+    conflict: {
+      title: 'Wähle zuerst eine Version',
+      note: 'Eine betroffene Notiz wurde auf zwei Geräten bearbeitet. Wähle, welche Version bleibt, und versuche es erneut.',
+      list: 'Eine Tierliste mit dieser Sorte wurde auf zwei Geräten bearbeitet. Wähle, welche Version bleibt, und versuche es erneut.',
+      show: 'Versionen anzeigen',
+    },
     notesTooLongTitle: 'Die Notizen sind zusammen zu lang',
     notesTooLongMessage:
       'Beide Sorten haben eine Notiz, zusammen mehr als {{limit, number}} Zeichen. Kürze eine davon und versuche es erneut.',
@@ -161,6 +173,12 @@ export const customFlavor = defineMessages({
     },
     merge: 'Fusionar',
     merged: 'Fusionado con el sabor del catálogo',
+    conflict: {
+      title: 'Elige primero una versión',
+      note: 'Una nota afectada se editó en dos dispositivos. Elige qué versión conservar y vuelve a intentarlo.',
+      list: 'Una lista con este sabor se editó en dos dispositivos. Elige qué versión conservar y vuelve a intentarlo.',
+      show: 'Ver versiones',
+    },
     notesTooLongTitle: 'Las notas no caben juntas',
     notesTooLongMessage:
       'Los dos sabores tienen nota y juntas superan los {{limit, number}} caracteres. Acorta una y vuelve a intentarlo.',
@@ -217,6 +235,12 @@ export const customFlavor = defineMessages({
     },
     merge: 'Samenvoegen',
     merged: 'Samengevoegd met de catalogussmaak',
+    conflict: {
+      title: 'Kies eerst een versie',
+      note: 'Een notitie die hierbij hoort, is op twee apparaten bewerkt. Kies welke versie blijft en probeer het opnieuw.',
+      list: 'Een tierlijst met deze smaak is op twee apparaten bewerkt. Kies welke versie blijft en probeer het opnieuw.',
+      show: 'Versies bekijken',
+    },
     notesTooLongTitle: 'De notities zijn samen te lang',
     notesTooLongMessage:
       'Beide smaken hebben een notitie, samen meer dan {{limit, number}} tekens. Kort er een in en probeer het opnieuw.',
@@ -272,6 +296,12 @@ export const customFlavor = defineMessages({
     },
     merge: 'Fusiona',
     merged: 'Fusionat amb el sabor del catàleg',
+    conflict: {
+      title: 'Tria primer una versió',
+      note: 'Una nota afectada s’ha editat en dos dispositius. Tria quina versió vols conservar i torna-ho a provar.',
+      list: 'Una llista amb aquest sabor s’ha editat en dos dispositius. Tria quina versió vols conservar i torna-ho a provar.',
+      show: 'Mostra les versions',
+    },
     notesTooLongTitle: 'Les notes no hi caben juntes',
     notesTooLongMessage:
       'Tots dos sabors tenen nota i juntes superen els {{limit, number}} caràcters. Escurça’n una i torna-ho a provar.',
