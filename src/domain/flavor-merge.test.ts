@@ -58,6 +58,15 @@ describe('the state', () => {
     expect(merged).toMatchObject({ inStock: true, favorite: true, wishlist: false });
   });
 
+  test.each([
+    ['neither is tried', {}, {}, true],
+    ['the merge makes it tried', { triedAt: NOW }, {}, false],
+    ['it was put there after it was tried', {}, { triedAt: NOW }, true],
+  ])('has the expected wishlist status when %s', (_, custom, targetState, expected) => {
+    const merged = mergeStates({ custom, target: { ...targetState, wishlist: true } });
+    expect(merged.wishlist).toBe(expected);
+  });
+
   test('keeps the rating of the catalog flavor', () => {
     const rating = RATINGS_BY_SCORE[6];
     expect(mergeStates({ target: { rating } }).rating).toEqual(rating);

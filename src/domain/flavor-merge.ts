@@ -54,10 +54,13 @@ function mergeStates(
   rating?: Rating | null,
 ): FlavorState {
   const triedTimes = [source.triedAt, target.triedAt].filter((time) => time !== null);
+  // As everywhere else, a flavor that becomes tried leaves the wishlist.
+  const staysOnWishlist = ({ wishlist, triedAt }: FlavorState) =>
+    wishlist && (triedAt !== null || triedTimes.length === 0);
   return {
     rating: rating ?? target.rating ?? source.rating,
     triedAt: triedTimes.length === 0 ? null : Math.min(...triedTimes),
-    wishlist: source.wishlist || target.wishlist,
+    wishlist: staysOnWishlist(source) || staysOnWishlist(target),
     inStock: source.inStock || target.inStock,
     favorite: source.favorite || target.favorite,
     note: mergeNotes(source, target),
