@@ -90,3 +90,14 @@ test('editing keeps the creation time', async () => {
   await saveCustomFlavor(runtime, CUSTOM_ID, input);
   expect(readRecords(runtime).customFlavor.get(CUSTOM_ID).createdAt).toBe(NOW);
 });
+
+test.each([
+  ['removes the file of a removed photo', []],
+  ['keeps the file of a kept photo', ['mint.jpg']],
+])('editing %s', async (_, fileNames) => {
+  const runtime = await createRuntimeWithFlavor();
+  const photos = fileNames.map((fileName) => ({ fileName, base64: null }));
+  const input = { name: 'Garden Mint', brand: '', category: 'syrup', tags: [], photos };
+  await saveCustomFlavor(runtime, CUSTOM_ID, input);
+  expect(await runtime.services.photos.listFileNames()).toEqual(fileNames);
+});

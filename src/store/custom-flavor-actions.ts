@@ -27,12 +27,13 @@ export async function saveCustomFlavor(
 ): Promise<void> {
   const { records, services } = runtime;
   await storeNewPhotos(runtime, photos);
-  const createdAt =
-    records.getState().customFlavor.get(flavorId)?.createdAt ?? services.clock.now();
+  const previous = records.getState().customFlavor.get(flavorId);
+  const createdAt = previous?.createdAt ?? services.clock.now();
   const photoFileNames = photos.map((photo) => photo.fileName);
   records.write([
     { kind: 'customFlavor', id: flavorId, values: { ...fields, photoFileNames, createdAt } },
   ]);
+  await removeUnusedPhotos(runtime, previous?.photoFileNames ?? []);
 }
 
 /** Resolves to the new flavor's id. `barcode` is a 13-digit code to assign to it. */
