@@ -4,7 +4,12 @@ import { useAppNavigation } from '../navigation/routes';
 export function useOpenAssignedFlavor() {
   const navigation = useAppNavigation();
   return (flavorId: string, scannedCode: string) => {
-    navigation.popTo('Scanner');
-    navigation.push('FlavorDetail', { flavorId, scannedCode });
+    if (navigation.getState().routes.some((route) => route.name === 'Scanner')) {
+      navigation.popTo('Scanner');
+      navigation.push('FlavorDetail', { flavorId, scannedCode });
+    } else {
+      // After a deep link, `popTo` would open a scanner and prompt for the camera.
+      navigation.replace('FlavorDetail', { flavorId, scannedCode });
+    }
   };
 }

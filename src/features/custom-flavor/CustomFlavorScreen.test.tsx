@@ -56,6 +56,18 @@ test('a link with an invalid barcode assigns none', async () => {
   expect(app.runtime.records.getState().barcode.size).toBe(0);
 });
 
+test('a link with a repeated name opens an empty form', async () => {
+  await renderApp({ path: 'custom-flavor?name=Mint&name=Lime' });
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('');
+});
+
+test('saving from a link with a barcode leaves no scanner behind the flavor', async () => {
+  const app = await renderApp({ path: 'custom-flavor?name=Mint&barcode=4006381333931' });
+  await saveForm(app);
+  await app.user.press(getButton('Back'));
+  expect(screen.getByRole('tab', { name: 'Catalog' })).toBeSelected();
+});
+
 describe('the brand', () => {
   test('can be typed', async () => {
     const app = await openForm();
@@ -131,6 +143,14 @@ describe('photos', () => {
     await addPhoto(app);
     await app.user.press(getButton('Remove photo 1'));
     expect((await saveForm(app)).photoFileNames).toEqual([]);
+  });
+
+  test('cannot be removed while another is being added', async () => {
+    const app = await openForm();
+    await addPhoto(app);
+    app.services.photoPicker.pickPhotos.mockReturnValue(new Promise(() => {}));
+    await addPhoto(app);
+    expect(getButton('Remove photo 1')).toBeDisabled();
   });
 
   test('a blocked camera leads to the settings', async () => {

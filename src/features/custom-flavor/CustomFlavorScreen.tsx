@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 
 import { CustomFlavorForm } from './CustomFlavorForm';
 import { BarcodePanel } from '../../components/BarcodePanel';
@@ -11,6 +12,13 @@ import { normalizeBarcode } from '../../domain/barcode';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { createCustomFlavor, saveCustomFlavor } from '../../store/custom-flavor-actions';
 import { useRuntime } from '../../store/hooks';
+
+/** The parameters can come from a deep link's query, so an invalid one is ignored. */
+const paramsSchema = z.object({
+  flavorId: z.string().nullable().catch(null),
+  name: z.string().catch(''),
+  barcode: z.string().transform(normalizeBarcode).catch(null),
+});
 
 function NewFlavor({ name, barcode }: { name: string; barcode: string | null }) {
   const { t } = useTranslation();
@@ -72,8 +80,7 @@ function EditFlavor({ flavorId }: { flavorId: string }) {
 }
 
 export function CustomFlavorScreen({ route }: ScreenProps<'CustomFlavor'>) {
-  const { flavorId, name = '', barcode = '' } = route.params ?? {};
-  if (flavorId !== undefined) return <EditFlavor key={flavorId} flavorId={flavorId} />;
-  // The parameters can come from a deep link, so an invalid `barcode` is ignored.
-  return <NewFlavor name={name} barcode={normalizeBarcode(barcode)} />;
+  const { flavorId, name, barcode } = paramsSchema.parse(route.params ?? {});
+  if (flavorId !== null) return <EditFlavor key={flavorId} flavorId={flavorId} />;
+  return <NewFlavor name={name} barcode={barcode} />;
 }

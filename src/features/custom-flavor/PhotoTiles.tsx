@@ -41,6 +41,7 @@ export function PhotoTiles({ photos, isAdding, onAdd, onRemove }: PhotoTilesProp
           />
           <Touchable
             label={t('customFlavor.removePhoto', { position: index + 1 })}
+            disabled={isAdding}
             onPress={() => onRemove(photo)}
             style={styles.remove}
           >

@@ -88,6 +88,15 @@ describe('Wrong flavor?', () => {
     return app;
   }
 
+  test.each([
+    ['the code of another flavor', MANGO_CODE],
+    ['an invalid code', 'abc'],
+  ])('is not offered for a link with %s', async (_, code) => {
+    await renderApp({ path: `flavors/lipton-peach?scannedCode=${code}` });
+    expect(queryHeading('Peach')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Wrong flavor?' })).toBeNull();
+  });
+
   test('reassigns a catalog code', async () => {
     const app = await correctMango('Choose another flavor');
     await assignToPeach(app);
