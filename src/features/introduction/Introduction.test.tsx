@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { renderApp } from '../../../test/render';
 
@@ -34,4 +35,32 @@ test('a replay shows the current switches', async () => {
   await user.press(getButton('Show introduction again'));
   await openLastPage(user);
   expect(screen.getByRole('switch', { name: /^Usage statistics/ })).toBeChecked();
+});
+
+describe('the pager', () => {
+  function scrollToPosition(position) {
+    const contentOffset = { x: position * Dimensions.get('window').width };
+    return fireEvent.scroll(screen.getByTestId('pager'), { nativeEvent: { contentOffset } });
+  }
+
+  test('follows a swipe', async () => {
+    await renderApp({ isIntroductionSeen: false });
+    await scrollToPosition(0.6);
+    expect(screen.getByLabelText('Page 2 of 3')).toBeOnTheScreen();
+  });
+
+  test('stays on the next page while Next scrolls there', async () => {
+    const { user } = await renderApp({ isIntroductionSeen: false });
+    await user.press(getButton('Next'));
+    await scrollToPosition(0.1);
+    expect(screen.getByLabelText('Page 2 of 3')).toBeOnTheScreen();
+  });
+
+  test('follows a swipe that interrupts Next', async () => {
+    const { user } = await renderApp({ isIntroductionSeen: false });
+    await user.press(getButton('Next'));
+    await fireEvent(screen.getByTestId('pager'), 'scrollBeginDrag');
+    await scrollToPosition(0.1);
+    expect(screen.getByLabelText('Page 1 of 3')).toBeOnTheScreen();
+  });
 });

@@ -1,7 +1,5 @@
-import { useRef, useState, type ComponentRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../../components/AppText';
@@ -9,9 +7,10 @@ import { Button } from '../../components/Button';
 import { PrivacySwitches } from '../../components/PrivacySwitches';
 import { useAnnouncement } from '../../components/use-announcement';
 import { useAppNavigation } from '../../navigation/routes';
-import { createStyles } from '../../theme/theme';
+import { createStyles, useIsLargeText } from '../../theme/theme';
 import { RADIUS, SPACING, TOUCH_TARGET } from '../../theme/tokens';
 import { PrivacyPicture, RatingPicture, TierPicture } from './IntroductionPictures';
+import { usePager } from './use-pager';
 
 const PAGES = [
   { key: 'rate', Picture: RatingPicture },
@@ -19,7 +18,7 @@ const PAGES = [
   { key: 'privacy', Picture: PrivacyPicture },
 ] as const;
 
-/** Below this window height, pictures shrink, and the last page drops its own for the switches. */
+/** Below this window height, or with large text, pictures shrink and the last page has none. */
 const COMPACT_HEIGHT = 700;
 
 export function Introduction({ onFinish }: { onFinish: () => void }) {
@@ -27,18 +26,11 @@ export function Introduction({ onFinish }: { onFinish: () => void }) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
-  const isMotionReduced = useReducedMotion();
-  const pagerRef = useRef<ComponentRef<typeof ScrollView>>(null);
-  const [pageIndex, setPageIndex] = useState(0);
+  const { pageIndex, showNextPage, pagerProps } = usePager(width);
   const isLastPage = pageIndex === PAGES.length - 1;
-  const isCompact = height < COMPACT_HEIGHT;
+  const isCompact = useIsLargeText() || height < COMPACT_HEIGHT;
   const currentPage = PAGES[pageIndex];
   useAnnouncement(currentPage && t(`introduction.${currentPage.key}.title`));
-
-  function showNextPage() {
-    setPageIndex(pageIndex + 1);
-    pagerRef.current?.scrollTo({ x: (pageIndex + 1) * width, animated: !isMotionReduced });
-  }
 
   return (
     <View style={[styles.screen, { paddingTop: top, paddingBottom: Math.max(bottom, SPACING.lg) }]}>
@@ -48,13 +40,11 @@ export function Introduction({ onFinish }: { onFinish: () => void }) {
         )}
       </View>
       <ScrollView
-        ref={pagerRef}
+        {...pagerProps}
+        testID="pager"
         horizontal
         pagingEnabled
         showsHorizontalScrollIndicator={false}
-        onMomentumScrollEnd={({ nativeEvent }) =>
-          setPageIndex(Math.round(nativeEvent.contentOffset.x / width))
-        }
         contentContainerStyle={styles.pages}
       >
         {PAGES.map(({ key, Picture }, index) => (
