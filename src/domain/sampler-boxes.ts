@@ -15,7 +15,7 @@ export interface BoxEntry {
   inStockCount: number;
 }
 
-/** The active sampler boxes, with their flavors. */
+/** The active sampler boxes that have flavors. */
 export function createBoxEntries(
   { samplerBoxes, brands }: Pick<Catalog, 'samplerBoxes' | 'brands'>,
   flavorsById: ReadonlyMap<string, Flavor>,
@@ -29,7 +29,8 @@ export function createBoxEntries(
       const inStock = flavors.filter((flavor) => getFlavorState(states, flavor.id).inStock);
       const brandName = brandsById.get(brandId)?.name ?? '';
       return { id, name, brandName, flavors, inStockCount: inStock.length };
-    });
+    })
+    .filter((box) => box.flavors.length > 0);
 }
 
 export function sortBoxEntries(boxes: readonly BoxEntry[], sort: BoxSort): BoxEntry[] {

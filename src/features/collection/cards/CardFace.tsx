@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { getCardGeometry, type CardSize } from './card-layout';
 import { CardArtwork } from './CardArtwork';
 import { DiagonalGradient, Glow } from './CardGraphics';
+import { CardTitle } from './CardTitle';
 import { RarityLabel } from './RarityLabel';
 import { AppText } from '../../../components/AppText';
 import type { Rarity } from '../../../domain/cards';
@@ -13,9 +14,6 @@ import { useFlavor } from '../../../store/hooks';
 import { CARD_COLORS, RARITY_COLORS } from '../../../theme/card-colors';
 import { ColorSchemeContext } from '../../../theme/theme';
 import { SPACING } from '../../../theme/tokens';
-
-/** Above this, a long German word is wider than the card. */
-const MAX_TITLE_SCALE = 1.6;
 
 interface CardFrameProps extends CardSize {
   rarity: Rarity;
@@ -49,7 +47,7 @@ export function CardFace({ card, cover, width, isCompact = false }: CardFaceProp
   const language = useLanguage();
   const flavor = useFlavor(card.flavorId ?? '');
   const { accent } = RARITY_COLORS[card.rarity];
-  const { artworkSize } = getCardGeometry({ width, isCompact });
+  const { artworkSize, textPadding, textWidth } = getCardGeometry({ width, isCompact });
 
   return (
     <CardFrame rarity={card.rarity} width={width} isCompact={isCompact} cover={cover}>
@@ -58,15 +56,10 @@ export function CardFace({ card, cover, width, isCompact = false }: CardFaceProp
         <Glow color={CARD_COLORS.light} opacity={0.26} radius={110} hasRays />
         <CardArtwork flavor={flavor} size={artworkSize} />
       </View>
-      <View style={isCompact ? styles.compactText : styles.text}>
-        <AppText
-          variant={isCompact ? 'badge' : 'heading'}
-          isCentered
-          maxFontSizeMultiplier={MAX_TITLE_SCALE}
-          style={isCompact && styles.compactTitle}
-        >
-          {card.title[language]}
-        </AppText>
+      <View
+        style={[isCompact ? styles.compactText : styles.text, { paddingHorizontal: textPadding }]}
+      >
+        <CardTitle title={card.title[language]} width={textWidth} isCompact={isCompact} />
         <RarityLabel rarity={card.rarity} color={accent} isCompact={isCompact} />
         {!isCompact && (
           <AppText isCentered style={styles.lore}>
@@ -82,8 +75,7 @@ const styles = StyleSheet.create({
   frame: { flexGrow: 1, overflow: 'hidden' },
   panel: { flexGrow: 1, overflow: 'hidden', backgroundColor: CARD_COLORS.panel },
   scene: { backgroundColor: CARD_COLORS.backdrop },
-  text: { gap: 2, paddingHorizontal: 14, paddingTop: SPACING.md, paddingBottom: SPACING.lg },
-  compactText: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 2, paddingVertical: 6 },
-  compactTitle: { fontSize: 12, lineHeight: 15 },
+  text: { gap: 2, paddingTop: SPACING.md, paddingBottom: SPACING.lg },
+  compactText: { flexGrow: 1, justifyContent: 'center', paddingVertical: 6 },
   lore: { marginTop: 6, fontSize: 14, lineHeight: 20 },
 });

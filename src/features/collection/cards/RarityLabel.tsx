@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
+import { MAX_CAPTION_SCALE } from './card-layout';
 import { AppText } from '../../../components/AppText';
 import { RARITY_RANKS, type Rarity } from '../../../domain/cards';
 
@@ -24,7 +25,8 @@ interface RarityLabelProps {
 /** The rarity as a count of symbols and a name, so that it does not depend on color. */
 export function RarityLabel({ rarity, color, isCompact }: RarityLabelProps) {
   const { t } = useTranslation();
-  const size = isCompact ? 8 : 13;
+  const { fontScale } = useWindowDimensions();
+  const size = (isCompact ? 8 : 13) * Math.min(fontScale, MAX_CAPTION_SCALE);
   return (
     <View style={styles.label}>
       <View aria-hidden style={styles.symbols}>
@@ -36,6 +38,7 @@ export function RarityLabel({ rarity, color, isCompact }: RarityLabelProps) {
       </View>
       <AppText
         variant={isCompact ? 'caption' : 'label'}
+        maxFontSizeMultiplier={MAX_CAPTION_SCALE}
         style={[{ color }, isCompact && styles.compact]}
       >
         {t(`cards.rarity.${rarity}`)}

@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeIn, ReduceMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,6 +12,9 @@ import { Overlay } from '../../../components/Overlay';
 import type { CardEntry } from '../../../domain/cards';
 import { ColorSchemeContext, createStyles } from '../../../theme/theme';
 import { SPACING, TOUCH_TARGET } from '../../../theme/tokens';
+
+/** The space above and below the card, as a fraction of the window's height. */
+const GAP_RATIO = 0.028;
 
 interface CardUnlockOverlayProps {
   /** Presented one after another. Entries can be appended while the overlay is open. */
@@ -25,6 +28,7 @@ function UnlockSequence({ entries, isReplay = false, onClose }: CardUnlockOverla
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   const [index, setIndex] = useState(0);
   const entry = entries[index]!;
   const isLast = index === entries.length - 1;
@@ -41,7 +45,7 @@ function UnlockSequence({ entries, isReplay = false, onClose }: CardUnlockOverla
       <ScrollView
         key={entry.card.id}
         indicatorStyle="white"
-        contentContainerStyle={[styles.content, { paddingTop: top + TOUCH_TARGET }]}
+        contentContainerStyle={[styles.content, { paddingTop: top + TOUCH_TARGET, gap: height * GAP_RATIO }]}
       >
         {entries.length > 1 && (
           <View style={[styles.topBar, { top }]}>
@@ -90,9 +94,8 @@ const useStyles = createStyles((colors) => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACING.xl,
-    padding: SPACING.lg,
+    paddingHorizontal: SPACING.lg,
     overflow: 'hidden',
   },
-  button: { marginHorizontal: SPACING.lg },
+  button: { marginHorizontal: SPACING.lg, marginTop: SPACING.sm },
 }));
