@@ -55,6 +55,18 @@ captureState('collection-cards-locked', async ({ page, openApp, t }) => {
   await expect(page.getByRole('button', { name: t('cards.rarity.common') })).toHaveCount(0);
 });
 
+captureState('collection-cards-long-titles', async ({ page, server, openApp }) => {
+  await server.query(
+    `UPDATE cards SET title = (SELECT jsonb_object_agg(key, title -> 'de') FROM jsonb_each(title))`,
+  );
+  await server.query(
+    `UPDATE cards SET active = title ->> 'de' ~ '\\S{12}', unlock_rule = '{"type": "tried", "count": 1}'`,
+  );
+  await page.setViewportSize({ width: 360, height: 780 });
+  await openApp('/collection/cards', DEMO);
+  await expect(page.getByText('Sehenswürdigkeit')).toBeAttached();
+});
+
 captureState('random-pick', async ({ page, openApp, t }) => {
   await openApp('/pick', DEMO);
   await waitForFade(page.getByRole('button', { name: t('collection.pick.lead') }));

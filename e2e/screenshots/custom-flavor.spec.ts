@@ -1,4 +1,5 @@
 import { expect } from '../support/fixtures';
+import { emulateKeyboard } from '../support/keyboard';
 import { addPhotos } from '../support/scanner';
 import { captureState } from '../support/screenshots';
 
@@ -38,6 +39,12 @@ captureState('custom-flavor-form', async (app) => {
   await getButton(app.page, app.t('common.done')).click();
   await addPhotos(app.page, app.t, PHOTO_PATHS);
   await getButton(app.page, app.t('customFlavor.removePhoto', { position: 2 })).hover();
+});
+
+captureState('custom-flavor-keyboard', async (app) => {
+  await fillForm(app);
+  const brandField = app.page.getByRole('textbox', { name: app.t('common.brand') });
+  await emulateKeyboard(app.page, brandField, 'mon');
 });
 
 captureState('custom-flavor-tags', async (app) => {

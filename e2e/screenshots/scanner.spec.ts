@@ -1,4 +1,5 @@
 import { expect } from '../support/fixtures';
+import { emulateKeyboard } from '../support/keyboard';
 import { scanBarcode } from '../support/scanner';
 import { captureState } from '../support/screenshots';
 
@@ -33,6 +34,18 @@ captureState('scanner-type-code', async (app) => {
   await pressButton(page, t('scanner.typeCode'));
   await page.getByLabel(t('scanner.codeLabel')).fill('036000291453');
   await pressButton(page, t('scanner.lookUp'));
+});
+
+captureState('scanner-type-code-keyboard', async (app) => {
+  await openScanner(app);
+  await pressButton(app.page, app.t('scanner.typeCode'));
+  await emulateKeyboard(app.page, app.page.getByLabel(app.t('scanner.codeLabel')), '506051');
+});
+
+captureState('barcode-assign-keyboard', async (app) => {
+  await openScanner(app);
+  await scanBarcode(app.page, UNKNOWN_CODE);
+  await emulateKeyboard(app.page, app.page.getByRole('searchbox'), 'mango');
 });
 
 captureState('scanner-search', async (app) => {
