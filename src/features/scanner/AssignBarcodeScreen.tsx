@@ -19,6 +19,9 @@ import { useCatalogState, useRuntime, useSettings } from '../../store/hooks';
 import { useBarcodeFlavor } from '../../store/use-barcode-flavor';
 import { SPACING } from '../../theme/tokens';
 
+/** Below this height, as on a small phone with its keyboard open, the code makes room for results. */
+const MIN_HEIGHT_WITH_CODE = 320;
+
 interface ConfirmDialogProps {
   code: string;
   flavor: Flavor;
@@ -61,6 +64,7 @@ export function AssignBarcodeScreen({ route }: ScreenProps<'AssignBarcode'>) {
   const { syncedAt } = useCatalogState();
   const currentFlavor = useBarcodeFlavor(code);
   const [pickedFlavor, setPickedFlavor] = useState<Flavor | null>(null);
+  const [isCodeVisible, setIsCodeVisible] = useState(true);
   const openForm = (name: string) => navigation.navigate('CustomFlavor', { name, barcode: code });
   const caption = currentFlavor
     ? t('scanner.assignedCaption', { name: currentFlavor.name })
@@ -74,10 +78,19 @@ export function AssignBarcodeScreen({ route }: ScreenProps<'AssignBarcode'>) {
       {syncedAt === null && (
         <Banner icon="cloud-off-outline" message={t('catalog.notDownloaded')} />
       )}
-      <View style={styles.code}>
-        <BarcodePanel code={code} caption={caption} />
+      <View
+        onLayout={({ nativeEvent }) =>
+          setIsCodeVisible(nativeEvent.layout.height >= MIN_HEIGHT_WITH_CODE)
+        }
+        style={styles.body}
+      >
+        {isCodeVisible && (
+          <View style={styles.code}>
+            <BarcodePanel code={code} caption={caption} />
+          </View>
+        )}
+        <FlavorSearch onPick={setPickedFlavor} onCreate={openForm} />
       </View>
-      <FlavorSearch onPick={setPickedFlavor} onCreate={openForm} />
       {pickedFlavor && (
         <ConfirmDialog code={code} flavor={pickedFlavor} onClose={() => setPickedFlavor(null)} />
       )}
@@ -86,5 +99,6 @@ export function AssignBarcodeScreen({ route }: ScreenProps<'AssignBarcode'>) {
 }
 
 const styles = StyleSheet.create({
+  body: { flex: 1 },
   code: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
 });
