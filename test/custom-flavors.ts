@@ -1,5 +1,4 @@
 import { NOW } from './builders';
-import { TIERS } from '../src/domain/tier';
 
 export const CUSTOM_ID = 'custom-1';
 
@@ -11,9 +10,4 @@ export function buildCustomFlavorChange(values = {}, id = CUSTOM_ID) {
 
 export function buildBarcodeChange(code, flavorId) {
   return { kind: 'barcode', id: code, values: { flavorId, assignedAt: NOW } };
-}
-
-/** All six rows of a tier list, from flavor ids by tier. */
-export function buildRows(idsByTier) {
-  return TIERS.map((tier) => ({ tier, flavorIds: idsByTier[tier] ?? [] }));
 }

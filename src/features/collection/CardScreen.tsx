@@ -2,10 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { BrowseCatalogButton } from './BrowseCatalogButton';
 import { useFullCardWidth } from './cards/card-layout';
 import { CardFace } from './cards/CardFace';
 import { Glow } from './cards/CardGraphics';
 import { LockedCard } from './cards/LockedCard';
+import { Shine } from './cards/Shine';
 import { useGoalText } from './cards/use-goal-text';
 import { CatalogFallbackScreen } from './CatalogFallback';
 import { CardUnlockOverlay } from './unlock/CardUnlockOverlay';
@@ -16,9 +18,12 @@ import { BottomBar, Screen, StackHeader } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import type { CardEntry } from '../../domain/cards';
 import { useFormatter } from '../../i18n/hooks';
-import { useAppNavigation, useOpenFlavor, type ScreenProps } from '../../navigation/routes';
+import { useOpenFlavor, type ScreenProps } from '../../navigation/routes';
 import { RARITY_COLORS } from '../../theme/card-colors';
 import { SPACING } from '../../theme/tokens';
+
+/** Lets the screen transition end first. */
+const SHINE_DELAY_MS = 400;
 
 function UnlockedCardView({ entry, unlockedAt }: { entry: CardEntry; unlockedAt: number }) {
   const { t } = useTranslation();
@@ -36,7 +41,11 @@ function UnlockedCardView({ entry, unlockedAt }: { entry: CardEntry; unlockedAt:
       <ScrollContent contentContainerStyle={styles.content}>
         <View>
           <Glow color={RARITY_COLORS[card.rarity].accent} opacity={0.7} style={styles.glow} />
-          <CardFace card={card} width={width} />
+          <CardFace
+            card={card}
+            width={width}
+            cover={<Shine width={width} delayMs={SHINE_DELAY_MS} />}
+          />
         </View>
         <View style={styles.caption}>
           <AppText variant="item" isCentered>
@@ -66,7 +75,6 @@ function UnlockedCardView({ entry, unlockedAt }: { entry: CardEntry; unlockedAt:
 
 function LockedCardView({ entry }: { entry: CardEntry }) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const openFlavor = useOpenFlavor();
   const width = useFullCardWidth();
   const { goal } = entry;
@@ -86,10 +94,7 @@ function LockedCardView({ entry }: { entry: CardEntry }) {
         {goal.scope === 'flavor' ? (
           <Button label={t('cards.viewFlavor')} onPress={() => openFlavor({ id: goal.flavorId })} />
         ) : (
-          <Button
-            label={t('collection.browseCatalog')}
-            onPress={() => navigation.popTo('Tabs', { screen: 'Catalog' })}
-          />
+          <BrowseCatalogButton />
         )}
       </BottomBar>
     </Screen>

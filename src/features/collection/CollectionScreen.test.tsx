@@ -20,6 +20,7 @@ const CATALOG = buildSmallCatalog({
       active: true,
     },
     { id: 'old', brandId: 'lipton', name: 'Old Box', flavorIds: ['lipton-peach'], active: false },
+    { id: 'empty', brandId: 'lipton', name: 'Empty Box', flavorIds: [], active: true },
   ],
 });
 
@@ -95,6 +96,11 @@ test('an empty tab offers the random pick while something is in stock', async ()
 });
 
 describe('sampler boxes', () => {
+  test('an inactive or empty box is not listed', async () => {
+    await openApp('collection/boxes');
+    expect(getTexts(/ Box$/)).toEqual(['Tea Box']);
+  });
+
   test('Add to stash reports only the flavors that it added', async () => {
     const { user } = await openApp('boxes/tea');
     await user.press(getButton(/^Add to stash/));

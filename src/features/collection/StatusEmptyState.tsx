@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { BrowseCatalogButton } from './BrowseCatalogButton';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import type { IllustrationName } from '../../components/Illustration';
@@ -22,10 +23,7 @@ export function StatusEmptyState({ status }: { status: Status }) {
       title={t(`collection.emptyTitle.${status}`)}
       message={t(`collection.emptyMessage.${status}`)}
     >
-      <Button
-        label={t('collection.browseCatalog')}
-        onPress={() => navigation.navigate('Tabs', { screen: 'Catalog' }, { pop: true })}
-      />
+      <BrowseCatalogButton />
       {status === 'inStock' && (
         <Button
           variant="text"

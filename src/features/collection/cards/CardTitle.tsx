@@ -2,7 +2,7 @@ import { MAX_CAPTION_SCALE } from './card-layout';
 import { AppText } from '../../../components/AppText';
 
 /** A generous average for bold system fonts, as a fraction of the font size. */
-const CHARACTER_WIDTH = 0.58;
+const CHARACTER_WIDTH = 0.63;
 
 interface CardTitleProps {
   title: string;

@@ -45,7 +45,10 @@ function UnlockSequence({ entries, isReplay = false, onClose }: CardUnlockOverla
       <ScrollView
         key={entry.card.id}
         indicatorStyle="white"
-        contentContainerStyle={[styles.content, { paddingTop: top + TOUCH_TARGET, gap: height * GAP_RATIO }]}
+        contentContainerStyle={[
+          styles.content,
+          { paddingTop: top + TOUCH_TARGET, gap: height * GAP_RATIO },
+        ]}
       >
         {entries.length > 1 && (
           <View style={[styles.topBar, { top }]}>

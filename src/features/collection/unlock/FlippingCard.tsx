@@ -1,52 +1,19 @@
 import { Image } from 'expo-image';
-import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { interpolate, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
-import { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 
-import type { RevealAnimation } from './use-reveal-animation';
+import { getRevealDuration, type RevealAnimation } from './use-reveal-animation';
 import mark from '../../../../assets/monochrome-icon.png';
 import type { Rarity } from '../../../domain/cards';
 import type { Card } from '../../../domain/catalog';
-import { CARD_COLORS, RARITY_COLORS } from '../../../theme/card-colors';
+import { RARITY_COLORS } from '../../../theme/card-colors';
 import { CardFace, CardFrame } from '../cards/CardFace';
-import { Glow, Layer } from '../cards/CardGraphics';
+import { Glow } from '../cards/CardGraphics';
+import { Shine } from '../cards/Shine';
 
 const RESTING_ANGLE = -3;
 const SHAKE_COUNT = 7;
 const SWAYS_PER_IDLE_CYCLE = 10;
-
-/** The opacities across the band of light: a broad streak, then a narrow one. */
-const SHINE_PROFILE = [0, 0.1, 0.45, 0.1, 0, 0.25, 0];
-
-function Shine({ width, progress }: { width: number; progress: SharedValue<number> }) {
-  const id = useId();
-  const style = useAnimatedStyle(() => ({
-    transform: [
-      { translateX: interpolate(progress.get(), [0, 1], [-1.5 * width, 1.8 * width]) },
-      { rotate: '20deg' },
-    ],
-  }));
-  return (
-    <Animated.View style={[styles.shine, style]}>
-      <Layer>
-        <Defs>
-          <LinearGradient id={id} x1="0" y1="0" x2="1" y2="0">
-            {SHINE_PROFILE.map((opacity, index) => (
-              <Stop
-                key={index}
-                offset={index / (SHINE_PROFILE.length - 1)}
-                stopColor={CARD_COLORS.light}
-                stopOpacity={opacity}
-              />
-            ))}
-          </LinearGradient>
-        </Defs>
-        <Rect width={100} height={100} fill={`url(#${id})`} />
-      </Layer>
-    </Animated.View>
-  );
-}
 
 function CardBack({ rarity, width }: { rarity: Rarity; width: number }) {
   const { accent } = RARITY_COLORS[rarity];
@@ -73,7 +40,7 @@ interface FlippingCardProps {
 
 /** Rises face down, trembles, flips over, and then sways and shines. */
 export function FlippingCard({ card, width, animation }: FlippingCardProps) {
-  const { isMotionReduced, fade, entrance, charge, flip, shine, idle } = animation;
+  const { isMotionReduced, fade, entrance, charge, flip, idle } = animation;
 
   const cardStyle = useAnimatedStyle(() => {
     const shake = Math.sin(charge.get() * SHAKE_COUNT * 2 * Math.PI) * charge.get() * 4;
@@ -103,7 +70,7 @@ export function FlippingCard({ card, width, animation }: FlippingCardProps) {
           <CardFace
             card={card}
             width={width}
-            cover={!isMotionReduced && <Shine width={width} progress={shine} />}
+            cover={<Shine width={width} delayMs={getRevealDuration(card.rarity)} isRepeating />}
           />
         </Animated.View>
         {!isMotionReduced && (
@@ -121,7 +88,6 @@ export function FlippingCard({ card, width, animation }: FlippingCardProps) {
 }
 
 const styles = StyleSheet.create({
-  shine: { position: 'absolute', top: '-25%', bottom: '-25%', left: 0, width: '70%' },
   backInset: {
     flex: 1,
     alignItems: 'center',

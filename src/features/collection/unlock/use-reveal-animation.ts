@@ -6,7 +6,6 @@ import {
   useSharedValue,
   withDelay,
   withRepeat,
-  withSequence,
   withSpring,
   withTiming,
 } from 'react-native-reanimated';
@@ -33,11 +32,14 @@ export const REVEAL_EFFECTS: Record<Rarity, RevealEffects> = {
 const ENTRANCE_MS = 380;
 const FLIP_MS = 850;
 const BURST_MS = 1700;
-const SHINE_MS = 850;
-const SHINE_INTERVAL_MS = 2600;
 const IDLE_CYCLE_MS = 48_000;
 const FADE_MS = 400;
 const PULSE_INTERVAL_MS = 300;
+
+/** The milliseconds from the mount until the card rests face up. */
+export function getRevealDuration(rarity: Rarity): number {
+  return ENTRANCE_MS + REVEAL_EFFECTS[rarity].chargeMs + FLIP_MS;
+}
 
 export type RevealAnimation = ReturnType<typeof useRevealAnimation>;
 
@@ -54,7 +56,6 @@ export function useRevealAnimation(rarity: Rarity) {
   const charge = useSharedValue(initialValue);
   const flip = useSharedValue(initialValue);
   const burst = useSharedValue(0);
-  const shine = useSharedValue(0);
   const idle = useSharedValue(0);
 
   useEffect(() => {
@@ -70,16 +71,11 @@ export function useRevealAnimation(rarity: Rarity) {
     const flipEasing = Easing.inOut(Easing.back(1.1));
     const burstTime = flipTime + FLIP_MS / 2;
     const runLinear = (duration: number) => withTiming(1, { duration, easing: Easing.linear });
-    const shineOnce = withSequence(
-      withTiming(1, { duration: SHINE_MS }),
-      withDelay(SHINE_INTERVAL_MS, withTiming(0, { duration: 0 })),
-    );
 
     entrance.set(withSpring(1, { duration: ENTRANCE_MS, dampingRatio: 0.7 }));
     charge.set(withDelay(ENTRANCE_MS, runLinear(chargeMs)));
     flip.set(withDelay(flipTime, withTiming(1, { duration: FLIP_MS, easing: flipEasing })));
     burst.set(withDelay(burstTime, runLinear(BURST_MS)));
-    shine.set(withDelay(flipTime + FLIP_MS, withRepeat(shineOnce, -1)));
     idle.set(withRepeat(runLinear(IDLE_CYCLE_MS), -1));
 
     const pulses = Array.from({ length: Math.floor(chargeMs / PULSE_INTERVAL_MS) }, (_, index) =>
@@ -87,7 +83,7 @@ export function useRevealAnimation(rarity: Rarity) {
     );
     const timers = [...pulses, setTimeout(() => device.playHaptic('success'), burstTime)];
     return () => timers.forEach(clearTimeout);
-  }, [rarity, isMotionReduced, device, fade, entrance, charge, flip, burst, shine, idle]);
+  }, [rarity, isMotionReduced, device, fade, entrance, charge, flip, burst, idle]);
 
-  return { isMotionReduced, fade, entrance, charge, flip, burst, shine, idle };
+  return { isMotionReduced, fade, entrance, charge, flip, burst, idle };
 }
