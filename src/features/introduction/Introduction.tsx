@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { PrivacyPicture, RatingPicture, TierPicture } from './IntroductionPictures';
+import { usePager } from './use-pager';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { PrivacySwitches } from '../../components/PrivacySwitches';
@@ -9,8 +11,6 @@ import { useAnnouncement } from '../../components/use-announcement';
 import { useAppNavigation } from '../../navigation/routes';
 import { createStyles, useIsLargeText } from '../../theme/theme';
 import { RADIUS, SPACING, TOUCH_TARGET } from '../../theme/tokens';
-import { PrivacyPicture, RatingPicture, TierPicture } from './IntroductionPictures';
-import { usePager } from './use-pager';
 
 const PAGES = [
   { key: 'rate', Picture: RatingPicture },
