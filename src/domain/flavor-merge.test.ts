@@ -3,8 +3,8 @@ import * as fc from 'fast-check';
 import { canMergeNotes, findMergeTarget, getMergeChanges, hasRatingConflict } from './flavor-merge';
 import { RECORD_DEFAULTS } from './records/record-kinds';
 import { buildFlavor, buildStates, NOW, RATINGS_BY_SCORE } from '../../test/builders';
+import { buildRows } from '../../test/devices';
 import { assertProperty } from '../../test/properties';
-import { buildRows } from '../../test/tier-lists';
 
 const CODE = '0036000291452';
 const target = buildFlavor('target', { name: 'Piña Colada', brandName: 'HOLY', barcodes: [CODE] });

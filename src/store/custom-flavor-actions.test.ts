@@ -1,9 +1,9 @@
 import { deleteCustomFlavor, mergeCustomFlavor, saveCustomFlavor } from './custom-flavor-actions';
 import { buildRatingChange, buildStateChange, NOW } from '../../test/builders';
 import { buildBarcodeChange, buildCustomFlavorChange, CUSTOM_ID } from '../../test/custom-flavors';
+import { buildRows } from '../../test/devices';
 import { PHOTO_BYTES } from '../../test/fakes/photo-picker';
 import { createTestRuntime } from '../../test/runtime';
-import { buildRows } from '../../test/tier-lists';
 
 const TARGET_ID = 'lipton-peach';
 
