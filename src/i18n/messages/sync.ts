@@ -201,7 +201,7 @@ export const sync = defineMessages({
       action: 'Eliminar mis datos',
       title: '¿Eliminar todos tus datos?',
       message:
-        'Se eliminan para siempre valoraciones, notas, fotos, listas, cartas, enlaces y votos de la comunidad, también en los dispositivos que sincronices.',
+        'Se eliminan para siempre valoraciones, notas, fotos, listas, cartas, puntuaciones y enlaces compartidos, también en los dispositivos que sincronices.',
       confirm: 'Eliminar todo',
       backUpFirst: 'Hacer antes una copia',
       done: 'Tus datos se han eliminado de este dispositivo',
@@ -345,7 +345,7 @@ export const sync = defineMessages({
       action: 'Suprimeix les meves dades',
       title: 'Vols suprimir totes les dades?',
       message:
-        'Perdràs per sempre valoracions, notes, fotos, llistes, cartes, enllaços i vots de la comunitat, també als dispositius que sincronitzis.',
+        'Perdràs per sempre valoracions, notes, fotos, llistes, cartes, puntuacions i enllaços compartits, també als dispositius que sincronitzis.',
       confirm: 'Suprimeix-ho tot',
       backUpFirst: 'Fes-ne primer una còpia',
       done: 'Les dades s’han suprimit d’aquest dispositiu',

@@ -52,7 +52,7 @@ export const widgets = defineMessages({
   es: {
     flavorOfTheDay: {
       title: 'Sabor del día',
-      empty: 'Añade un favorito para verlo aquí',
+      empty: 'Elige tu primer favorito',
       emptyTitle: 'Aún no hay sabor del día',
       emptyMessage: 'Marca sabores como favoritos o probados y Sipdex te propondrá uno cada día.',
       browse: 'Explorar el catálogo',
@@ -99,7 +99,7 @@ export const widgets = defineMessages({
   ca: {
     flavorOfTheDay: {
       title: 'Sabor del dia',
-      empty: 'Afegeix un preferit per veure’l aquí',
+      empty: 'Tria el teu primer preferit',
       emptyTitle: 'Encara no hi ha sabor del dia',
       emptyMessage: 'Marca sabors com a preferits o tastats i Sipdex te’n proposarà un cada dia.',
       browse: 'Explora el catàleg',
