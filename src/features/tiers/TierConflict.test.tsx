@@ -13,18 +13,23 @@ import { renderApp } from '../../../test/render';
 const PHONE_ROWS = buildRows({ S: ['monster-mango-loco'] });
 const TABLET_ROWS = buildRows({ F: ['monster-mango-loco'] });
 
-async function renderConflict() {
+/** The list's editor, while another device's concurrent rows wait in the cloud. */
+async function renderBeforeSync() {
   const {
     files,
     devices: [tablet],
   } = await createSyncedDevices(1);
   tablet.records.write([buildCreation('tierList', 'list', { rows: TABLET_ROWS })]);
   await syncInOrder(tablet);
-  const app = await renderApp({
+  return renderApp({
     path: 'tiers/list',
     services: createSyncedServices(files),
     changes: [buildCreation('tierList', 'list', { rows: PHONE_ROWS })],
   });
+}
+
+async function renderConflict() {
+  const app = await renderBeforeSync();
   await act(app.runtime.sync.syncNow);
   return app;
 }
@@ -49,7 +54,8 @@ test('closing the sheet keeps both versions', async () => {
 });
 
 test('the sheet does not cover another screen', async () => {
-  await renderConflict();
+  const { runtime } = await renderBeforeSync();
   await openDeepLink('backup');
+  await act(runtime.sync.syncNow);
   expect(screen.queryByText('This list was edited on two devices')).toBeNull();
 });
