@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from './AppText';
@@ -14,10 +14,6 @@ interface FlavorCardProps {
   flavor: Flavor;
   onPress: (flavor: Flavor) => void;
   imageHeight?: number;
-  /** An extra line below the brand. */
-  footer?: ReactNode;
-  /** What `footer` shows, for the end of the accessibility label. */
-  slotLabel?: string;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -25,18 +21,12 @@ export const FlavorCard = memo(function FlavorCard({
   flavor,
   onPress,
   imageHeight = 132,
-  footer,
-  slotLabel,
   style,
 }: FlavorCardProps) {
   const styles = useStyles();
   const { state, score, marker, label } = useFlavorSummary(flavor);
   return (
-    <Touchable
-      label={slotLabel === undefined ? label : `${label}, ${slotLabel}`}
-      onPress={() => onPress(flavor)}
-      style={[styles.card, style]}
-    >
+    <Touchable label={label} onPress={() => onPress(flavor)} style={[styles.card, style]}>
       <FlavorImage flavor={flavor} size={imageHeight} style={styles.image} />
       {(marker !== null || score !== null) && (
         <View style={styles.badges}>
@@ -58,7 +48,6 @@ export const FlavorCard = memo(function FlavorCard({
           </AppText>
           <StatusIcons state={state} />
         </View>
-        {footer}
       </View>
     </Touchable>
   );

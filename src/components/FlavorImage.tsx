@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from './AppText';
@@ -7,7 +7,7 @@ import { Icon, type IconName } from './Icon';
 import type { Category } from '../domain/catalog';
 import type { Flavor } from '../domain/flavor';
 import { getInitials } from '../domain/text';
-import { useServices } from '../store/hooks';
+import { useRuntime } from '../store/hooks';
 import { useScheme } from '../theme/theme';
 import { getTileColor, RADIUS } from '../theme/tokens';
 
@@ -32,12 +32,21 @@ interface FlavorImageProps {
 
 /** A tinted tile with the flavor's picture or, without one, its category icon and initials. */
 export function FlavorImage({ flavor, size = THUMBNAIL_SIZE, style }: FlavorImageProps) {
-  const { api, photos } = useServices();
+  const { catalog, services } = useRuntime();
+  const { api, photos } = services;
   const backgroundColor = getTileColor(flavor.color, useScheme());
   const [failedUri, setFailedUri] = useState<string | null>(null);
   const [photoFileName] = flavor.photoFileNames;
   const artworkUri = flavor.imageUrl === null ? null : api.serverUrl + flavor.imageUrl;
   const uri = photoFileName === undefined ? artworkUri : photos.getUri(photoFileName);
+
+  // A successful catalog refresh shows that the connection is back.
+  useEffect(() => {
+    if (failedUri === null) return;
+    return catalog.subscribe((state, previous) => {
+      if (state.syncedAt !== previous.syncedAt) setFailedUri(null);
+    });
+  }, [catalog, failedUri]);
 
   return (
     <View aria-hidden style={[styles.tile, { width: size, height: size, backgroundColor }, style]}>

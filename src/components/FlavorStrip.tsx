@@ -19,6 +19,7 @@ export function FlavorStrip({ flavors, onPress }: FlavorStripProps) {
   return (
     <ScrollView
       horizontal
+      keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={styles.row}
     >

@@ -130,9 +130,12 @@ export function createFlavorSearch({
     );
   }
 
-  /** Orders by: the name's start, all words in the name, some in it, any prefix, the rest. */
   function rankMatches(matches: readonly Flavor[], terms: Term[], foldedQuery: string): Flavor[] {
-    const ranks: [Flavor[], Flavor[], Flavor[], Flavor[], Flavor[]] = [[], [], [], [], []];
+    const nameStart: Flavor[] = [];
+    const allInName: Flavor[] = [];
+    const someInName: Flavor[] = [];
+    const inBrandOrTags: Flavor[] = [];
+    const insideWord: Flavor[] = [];
     matches.forEach((flavor) => {
       const { nameWords, allWords } = entries.get(flavor)!;
       let nameCount = 0;
@@ -142,12 +145,13 @@ export function createFlavorSearch({
         if (includesAny(nameWords, prefixes)) nameCount++;
         else if (includesAny(allWords, prefixes)) prefixCount++;
       }
-      if (nameCount + prefixCount < terms.length) ranks[4].push(flavor);
-      else if (nameCount === 0) ranks[3].push(flavor);
-      else if (nameCount < terms.length) ranks[2].push(flavor);
-      else ranks[flavor.foldedName.startsWith(foldedQuery) ? 0 : 1].push(flavor);
+      if (nameCount + prefixCount < terms.length) insideWord.push(flavor);
+      else if (nameCount === 0) inBrandOrTags.push(flavor);
+      else if (nameCount < terms.length) someInName.push(flavor);
+      else if (flavor.foldedName.startsWith(foldedQuery)) nameStart.push(flavor);
+      else allInName.push(flavor);
     });
-    return ranks.flat();
+    return nameStart.concat(allInName, someInName, inBrandOrTags, insideWord);
   }
 
   return (query, candidates) => {

@@ -15,7 +15,7 @@ import { Screen, TopBar } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SortButton } from '../../components/SortButton';
-import { useAnnouncement } from '../../components/use-announcement';
+import { useSettledAnnouncement } from '../../components/use-announcement';
 import { hasFilters, NO_FILTERS } from '../../domain/flavor-filter';
 import { useFormatter } from '../../i18n/hooks';
 import { useAppNavigation } from '../../navigation/routes';
@@ -46,7 +46,7 @@ export function CatalogScreen() {
   const { results, hasHiddenMatches } = useCatalogResults(query, filters, sort);
   const hasResults = results.length > 0;
   const countLabel = t('common.flavorCount', { count: results.length });
-  useAnnouncement(query !== '' || hasFilters(filters) ? countLabel : undefined);
+  useSettledAnnouncement(query !== '' || hasFilters(filters) ? countLabel : undefined);
 
   const header = (
     <>
