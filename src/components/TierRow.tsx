@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { AppText } from './AppText';
-import { TIER_TILE_SIZE } from './TierTile';
 import type { Tier } from '../domain/tier';
 import { createStyles } from '../theme/theme';
 import { RADIUS, TIER_COLORS } from '../theme/tokens';
@@ -17,13 +16,13 @@ export const TIER_GAP = 6;
 interface TierRowProps {
   tier: Tier;
   /** The size of the tiles in `children`, which an empty row is as high as. */
-  tileSize?: number;
+  tileSize: number;
   letterStyle?: ComponentProps<typeof Animated.View>['style'];
   children?: ReactNode;
 }
 
 /** A tier's colored letter beside its tiles, which wrap. */
-export function TierRow({ tier, tileSize = TIER_TILE_SIZE, letterStyle, children }: TierRowProps) {
+export function TierRow({ tier, tileSize, letterStyle, children }: TierRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (

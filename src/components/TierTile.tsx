@@ -9,13 +9,13 @@ export const TIER_TILE_SIZE = 66;
 
 interface TierTileProps {
   flavor: ComponentProps<typeof FlavorImage>['flavor'];
-  size?: number;
+  size: number;
   /** Drawn over the picture, such as a score badge. */
   children?: ReactNode;
 }
 
 /** A square picture with the flavor's name. The surrounding element has the accessibility label. */
-export function TierTile({ flavor, size = TIER_TILE_SIZE, children }: TierTileProps) {
+export function TierTile({ flavor, size, children }: TierTileProps) {
   return (
     <View aria-hidden style={[styles.tile, { width: size, height: size }]}>
       <FlavorImage flavor={flavor} size={size} style={styles.image} />

@@ -350,7 +350,7 @@ export const tiers = defineMessages({
     suggestedTier: 'Nivell {{tier}}, suggerit',
     suggestion: 'La teva puntuació de {{score}} suggereix {{tier}}',
     location: 'Nivell {{tier}}, posició {{position, number}}',
-    hint: 'Mantén premut un sabor per arrossegar-lo, o toca’l.',
+    hint: 'Mantén premut un sabor i arrossega’l, o toca’l.',
     undoMove: 'Desfés el moviment',
     undone: 'S’ha desfet el moviment',
     autoFill: 'Emplena',

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SharedTile } from './SharedTile';
 import { AppText } from '../../../components/AppText';
@@ -18,7 +18,11 @@ import type { SharedTierList } from '../../../services/api/api';
 import { useCatalogState, useFlavorIndex, useRuntime } from '../../../store/hooks';
 import { saveSnapshotCopy } from '../../../store/share-links';
 import { SPACING } from '../../../theme/tokens';
+import { BOARD_PADDING, createGrid } from '../editor/board-geometry';
 import { useTileLimit } from '../use-tile-limit';
+
+/** How much narrower the rows are here than in the editor. */
+const ROW_INSET = 2 * (SPACING.lg - BOARD_PADDING);
 
 export function SharedTierListView({ list }: { list: SharedTierList }) {
   const { t } = useTranslation();
@@ -26,6 +30,7 @@ export function SharedTierListView({ list }: { list: SharedTierList }) {
   const navigation = useAppNavigation();
   const runtime = useRuntime();
   const { isRefreshing } = useCatalogState();
+  const { tileSize } = createGrid(useWindowDimensions().width - ROW_INSET);
   const [isLimitShown, setIsLimitShown] = useState(false);
 
   const { flavorsById, foreignFlavors } = resolveSnapshot(list, useFlavorIndex().flavorsById);
@@ -68,11 +73,12 @@ export function SharedTierListView({ list }: { list: SharedTierList }) {
         </View>
         <View style={styles.rows}>
           {rows.map(({ tier, flavors }, rowIndex) => (
-            <TierRow key={tier} tier={tier}>
+            <TierRow key={tier} tier={tier} tileSize={tileSize}>
               {flavors.slice(0, getTileLimit(rowIndex)).map((flavor) => (
                 <SharedTile
                   key={flavor.id}
                   flavor={flavor}
+                  size={tileSize}
                   isForeign={foreignFlavors.has(flavor.id)}
                 />
               ))}

@@ -15,12 +15,13 @@ import { RADIUS } from '../../../theme/tokens';
 
 interface SharedTileProps {
   flavor: Flavor;
+  size: number;
   /** Another user's custom flavor has no detail screen to open. */
   isForeign: boolean;
 }
 
 /** A flavor of a shared list, with the user's own score. */
-export function SharedTile({ flavor, isForeign }: SharedTileProps) {
+export function SharedTile({ flavor, size, isForeign }: SharedTileProps) {
   const { t } = useTranslation();
   const { formatScore } = useFormatter();
   const styles = useStyles();
@@ -30,7 +31,7 @@ export function SharedTile({ flavor, isForeign }: SharedTileProps) {
   const label = [flavor.name, flavor.brandName, scoreLabel].filter(Boolean).join(', ');
 
   const tile = (
-    <TierTile flavor={flavor}>
+    <TierTile flavor={flavor} size={size}>
       {score !== null && (
         <View style={styles.badge}>
           <Icon name="star" size={10} color="onAccent" />
