@@ -17,10 +17,15 @@ export async function liftTile(page, tile) {
   await tile.hover();
   await page.mouse.down();
   await expect(page.getByTestId('dragged-tile')).toBeVisible();
+  // react-native-web detects a long press 50 ms late; an earlier move makes the release a tap.
+  await page.evaluate(() => new Promise((resolve) => setTimeout(resolve, 50)));
 }
 
-export async function movePointer(page, { x, y }, steps = 8) {
-  await page.mouse.move(x, y, { steps });
+/** Jumps by default: on a busy machine, a step that ends at the board's edge would scroll it. */
+export async function movePointer(page, { x, y }, steps = 1) {
+  // In a browser, gesture-handler reports no update for the move that leaves the gesture's area.
+  await page.mouse.move(x, y + 1, { steps });
+  await page.mouse.move(x, y);
 }
 
 export async function dropTile(page) {
