@@ -1,15 +1,8 @@
 import { expect } from '../support/fixtures';
+import { showKeyboard } from '../support/keyboard';
 import { captureState } from '../support/screenshots';
 
-const KEYBOARD_HEIGHT = 300;
-
 const openRatedFlavor = (openApp) => openApp('/flavors/monster-mango-loco', { demo: 'collection' });
-
-/** The preview has no keyboard, so the viewport shrinks by its height instead. */
-function showKeyboard(page) {
-  const { width, height } = page.viewportSize();
-  return page.setViewportSize({ width, height: height - KEYBOARD_HEIGHT });
-}
 
 captureState('flavor-note-keyboard', async ({ page, openApp, t }) => {
   await openRatedFlavor(openApp);

@@ -1,11 +1,14 @@
-import type { Locator, Page } from '@playwright/test';
-
 const KEYBOARD_HEIGHT = 300;
 
-/** Types `text` into `field` in a viewport that is shorter by a phone keyboard's height. */
-export async function emulateKeyboard(page: Page, field: Locator, text: string): Promise<void> {
-  const { width, height } = page.viewportSize()!;
+/** The preview has no keyboard, so the viewport shrinks by its height instead. */
+export function showKeyboard(page) {
+  const { width, height } = page.viewportSize();
+  return page.setViewportSize({ width, height: height - KEYBOARD_HEIGHT });
+}
+
+/** Types `text` into `field`, and scrolls the field into view above the keyboard. */
+export async function emulateKeyboard(page, field, text) {
   await field.fill(text);
-  await page.setViewportSize({ width, height: height - KEYBOARD_HEIGHT });
+  await showKeyboard(page);
   await field.hover();
 }

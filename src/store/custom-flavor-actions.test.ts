@@ -97,3 +97,16 @@ test.each([
   await saveCustomFlavor(runtime, CUSTOM_ID, input);
   expect(await runtime.services.photos.listFileNames()).toEqual(fileNames);
 });
+
+test('editing keeps a field that synced while the form was open', async () => {
+  const runtime = await createRuntimeWithFlavor();
+  const original = readRecords(runtime).customFlavor.get(CUSTOM_ID);
+  runtime.records.write([{ kind: 'customFlavor', id: CUSTOM_ID, values: { brand: 'Synced' } }]);
+  const { brand, category, tags } = original;
+  const input = { name: 'Wild Mint', brand, category, tags, photos: [] };
+  await saveCustomFlavor(runtime, CUSTOM_ID, input, original);
+  expect(readRecords(runtime).customFlavor.get(CUSTOM_ID)).toMatchObject({
+    name: 'Wild Mint',
+    brand: 'Synced',
+  });
+});

@@ -9,6 +9,7 @@ import {
   type PhotoInput,
 } from '../domain/custom-flavor';
 import { getMergeChanges, type FlavorMerge } from '../domain/flavor-merge';
+import type { CustomFlavor } from '../domain/records/record-kinds';
 import type { RecordChange } from '../domain/records/stored-record';
 
 async function storeNewPhotos({ services }: Runtime, photos: PhotoInput[]): Promise<void> {
@@ -19,20 +20,32 @@ async function storeNewPhotos({ services }: Runtime, photos: PhotoInput[]): Prom
   }
 }
 
-/** Rejects, having written no record, if a photo cannot be stored. */
+function omitUnchangedFields(values: CustomFlavor, original: CustomFlavor): Partial<CustomFlavor> {
+  const changedEntries = Object.entries(values).filter(
+    ([name, value]) =>
+      JSON.stringify(value) !== JSON.stringify(original[name as keyof CustomFlavor]),
+  );
+  return Object.fromEntries(changedEntries);
+}
+
+/**
+ * Fields that equal `original`, the flavor as the form first showed it, are not written, so an edit
+ * that synced meanwhile survives. Rejects, having written no record, if a photo cannot be stored.
+ */
 export async function saveCustomFlavor(
   runtime: Runtime,
   flavorId: string,
   { photos, ...fields }: CustomFlavorInput,
+  original?: CustomFlavor,
 ): Promise<void> {
   const { records, services } = runtime;
   await storeNewPhotos(runtime, photos);
   const previous = records.getState().customFlavor.get(flavorId);
   const createdAt = previous?.createdAt ?? services.clock.now();
   const photoFileNames = photos.map((photo) => photo.fileName);
-  records.write([
-    { kind: 'customFlavor', id: flavorId, values: { ...fields, photoFileNames, createdAt } },
-  ]);
+  const allValues = { ...fields, photoFileNames, createdAt };
+  const values = previous && original ? omitUnchangedFields(allValues, original) : allValues;
+  records.write([{ kind: 'customFlavor', id: flavorId, values }]);
   await removeUnusedPhotos(runtime, previous?.photoFileNames ?? []);
 }
 

@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { FlavorCard } from '../../components/FlavorCard';
@@ -43,7 +43,10 @@ export function CatalogList({
   const columnCount = view === 'cards' ? cardColumnCount : 1;
 
   useScrollToTop(listRef);
-  useEffect(() => listRef.current?.scrollToTop(), [criteriaKey]);
+  const scrollToTop = useEffectEvent(() => {
+    if (isScrolled) listRef.current?.scrollToTop();
+  });
+  useEffect(() => scrollToTop(), [criteriaKey]);
 
   function refreshCatalog() {
     setIsPulled(true);

@@ -73,7 +73,7 @@ function EditFlavor({ flavorId }: { flavorId: string }) {
     <CustomFlavorForm
       title={t('customFlavor.editTitle')}
       defaultValues={{ name, brand, category, tags, photos }}
-      onSave={(input) => saveCustomFlavor(runtime, flavorId, input).then(() => flavorId)}
+      onSave={(input) => saveCustomFlavor(runtime, flavorId, input, flavor).then(() => flavorId)}
       onSaved={() => navigation.goBack()}
     />
   );

@@ -6,6 +6,7 @@ import { Burst } from './Burst';
 import { FlippingCard } from './FlippingCard';
 import { REVEAL_EFFECTS, useRevealAnimation } from './use-reveal-animation';
 import { AppText } from '../../../components/AppText';
+import { OverlayTitle } from '../../../components/Overlay';
 import { useAnnouncement } from '../../../components/use-announcement';
 import type { CardEntry } from '../../../domain/cards';
 import { useLanguage } from '../../../i18n/hooks';
@@ -41,9 +42,11 @@ export function CardReveal({ entry, title }: { entry: CardEntry; title: string }
 
   return (
     <>
-      <AppText variant="title" role="heading" isCentered style={styles.text}>
-        {title}
-      </AppText>
+      <OverlayTitle role="heading" style={styles.text}>
+        <AppText variant="title" isCentered>
+          {title}
+        </AppText>
+      </OverlayTitle>
       <View style={styles.center}>
         <Animated.View style={[styles.light, lightSize, glowStyle]}>
           <Glow color={accent} opacity={0.62} />
