@@ -1,9 +1,9 @@
 import { act, render, screen, userEvent } from '@testing-library/react-native';
 
+import { App } from './App';
 import { buildRatingChange } from '../test/builders';
 import { createFakeServices } from '../test/fakes/services';
 import { advanceTime, renderApp } from '../test/render';
-import { App } from './App';
 
 const DETAIL_PATH = 'flavors/monster-mango-loco';
 

@@ -4,9 +4,12 @@ import type { TierImageRenderer } from '../../src/services/tier-image-renderer';
 
 /** Skia's modules read CanvasKit when they are evaluated, so it has to load first. */
 async function loadRenderer(): Promise<TierImageRenderer> {
+  const start = performance.now();
   await LoadSkiaWeb({ locateFile: (fileName) => `/${fileName}` });
   const { loadCanvasKitRenderer } = await import('./canvaskit-renderer');
-  return loadCanvasKitRenderer();
+  const renderer = await loadCanvasKitRenderer();
+  performance.measure('skia-load', { start });
+  return renderer;
 }
 
 export function createTierImageRenderer(): TierImageRenderer {

@@ -1,4 +1,5 @@
 import { expect } from '../support/fixtures';
+import { showKeyboard } from '../support/keyboard';
 import { captureState } from '../support/screenshots';
 import { getCenter, liftTile, movePointer, openLargeList } from '../support/tier-drag';
 
@@ -8,9 +9,8 @@ const getButton = (page, name) => page.getByRole('button', { name }).first();
 
 /** Focuses `field` and shrinks the viewport by the height of a keyboard. */
 async function openKeyboard(page, field) {
-  const { width, height } = page.viewportSize();
   await field.focus();
-  await page.setViewportSize({ width, height: height - 300 });
+  await showKeyboard(page);
   await expect(field).toBeInViewport();
 }
 

@@ -1,5 +1,5 @@
-import { buildCatalogFlavor } from '../../test/builders';
 import { applyCatalogChanges, EMPTY_CATALOG } from './catalog';
+import { buildCatalogFlavor } from '../../test/builders';
 
 const cached = { ...EMPTY_CATALOG, flavors: [buildCatalogFlavor({ id: 'old', name: 'Old' })] };
 

@@ -1,6 +1,6 @@
-import { buildFlavor, buildStates, RATINGS_BY_SCORE } from '../../test/builders';
 import { sortFlavors } from './flavor-sort';
 import { EMPTY_RATING } from './rating';
+import { buildFlavor, buildStates, RATINGS_BY_SCORE } from '../../test/builders';
 
 const getIds = (flavors) => flavors.map((flavor) => flavor.id);
 const rate = (choices) => ({ rating: { ...EMPTY_RATING, ...choices } });

@@ -1,7 +1,7 @@
-import { RATINGS_BY_SCORE } from '../../test/builders';
 import { getRatingUpdate, getStatusUpdate } from './flavor-state';
 import { EMPTY_RATING } from './rating';
 import { RECORD_DEFAULTS } from './records/record-kinds';
+import { RATINGS_BY_SCORE } from '../../test/builders';
 
 const untouched = RECORD_DEFAULTS.flavorState;
 

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
-import { assertProperty } from '../../test/properties';
 import { calculateScore, EMPTY_RATING } from './rating';
+import { assertProperty } from '../../test/properties';
 
 const thumb = fc.constantFrom('up', 'down', null);
 const level = fc.constantFrom('low', 'right', 'high', null);

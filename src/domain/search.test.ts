@@ -1,11 +1,11 @@
 import * as fc from 'fast-check';
 
-import { buildFlavor } from '../../test/builders';
-import { buildStarterCatalog } from '../../test/catalogs';
-import { assertProperty } from '../../test/properties';
 import { indexById } from './catalog';
 import { createCatalogFlavors } from './flavor';
 import { createFlavorSearch } from './search';
+import { buildFlavor } from '../../test/builders';
+import { buildStarterCatalog } from '../../test/catalogs';
+import { assertProperty } from '../../test/properties';
 
 const catalog = buildStarterCatalog();
 const starterFlavors = createCatalogFlavors(catalog);

@@ -1,6 +1,6 @@
+import { startArtworkPrefetch } from './artwork-prefetch';
 import { buildStateChange } from '../../test/builders';
 import { createTestRuntime } from '../../test/runtime';
-import { startArtworkPrefetch } from './artwork-prefetch';
 
 const PEACH_URL = 'https://sipdex.example/media/lipton-peach.webp';
 

@@ -4,7 +4,6 @@ import { createFakeServices } from '../../test/fakes/services';
 import { createFakeStorage } from '../../test/fakes/storage';
 import { createTestRuntime } from '../../test/runtime';
 import { createFlavorSearch } from '../domain/search';
-import { loadRuntime } from './runtime';
 
 const HOUR_MS = 60 * 60 * 1000;
 

@@ -1,8 +1,8 @@
+import { openRecordStorage } from './record-storage';
+import { loadRuntime } from './runtime';
 import { buildRatingChange, buildStateChange } from '../../test/builders';
 import { createFakeServices } from '../../test/fakes/services';
 import { createTestRuntime } from '../../test/runtime';
-import { openRecordStorage } from './record-storage';
-import { loadRuntime } from './runtime';
 
 const COLA_KEY = 'record:flavorState:cola';
 const TWO_RATINGS = [buildRatingChange('cola', 9), buildRatingChange('lime', 2)];

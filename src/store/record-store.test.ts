@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
 
+import { loadRuntime } from './runtime';
 import { buildRatingChange, buildStateChange, NOW } from '../../test/builders';
 import { createFakeServices } from '../../test/fakes/services';
 import { assertProperty } from '../../test/properties';
 import { createTestRuntime } from '../../test/runtime';
-import { loadRuntime } from './runtime';
 
 const LIST = { kind: 'tierList', id: 'list' };
 

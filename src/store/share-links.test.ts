@@ -1,3 +1,4 @@
+import { offerUndo } from './flavor-actions';
 import { loadRuntime } from './runtime';
 import { publishSnapshot, revokeShareLinks, startShareLinkCleanup } from './share-links';
 import { UNDO_DURATION_MS } from './toast-store';
@@ -97,6 +98,18 @@ describe('startShareLinkCleanup', () => {
     runtime.records.write(undoChanges);
     await waitPastUndo();
     expect(getSlugs(runtime)).toEqual(['first', 'second']);
+  });
+
+  test.each([
+    ['undo', ['first', 'second']],
+    ['expire', []],
+  ])('waits for an Undo toast that stays longer, until its %s', async (method, expectedSlugs) => {
+    const runtime = await startRuntime(SHARED_LIST);
+    offerUndo(runtime, 'Deleted', runtime.records.write([LIST_DELETION]));
+    await waitPastUndo();
+    runtime.toasts[method]();
+    await jest.advanceTimersByTimeAsync(0);
+    expect(getSlugs(runtime)).toEqual(expectedSlugs);
   });
 
   test('revokes the links of a list that was deleted just before a restart', async () => {

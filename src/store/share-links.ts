@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { defineDeviceValue } from './device-values';
 import type { RecordState } from './record-store';
 import type { Runtime } from './runtime';
-import { subscribeDebounced } from './subscriptions';
+import { combineSubscriptions, subscribeDebounced } from './subscriptions';
 import { canCreateTierList, createTierList } from './tier-list-actions';
 import { UNDO_DURATION_MS } from './toast-store';
 import { getRecordKey, isDeleted } from '../domain/records/stored-record';
@@ -79,11 +79,20 @@ export function startShareLinkCleanup(runtime: Runtime): Unsubscribe {
       if (state.tierList !== previous.tierList || state.shareLink !== previous.shareLink)
         listener();
     });
-  return subscribeDebounced(
-    [{ subscribe }],
-    CLEANUP_DELAY_MS,
-    () => void revokeLinksOfDeletedLists(runtime),
-  );
+  let isPostponed = false;
+
+  // An accessibility setting can keep Undo on screen for longer than the delay.
+  function cleanUpUnlessUndoIsOffered() {
+    isPostponed = runtime.toasts.getState().toast?.onUndo !== undefined;
+    if (!isPostponed) void revokeLinksOfDeletedLists(runtime);
+  }
+
+  return combineSubscriptions([
+    subscribeDebounced([{ subscribe }], CLEANUP_DELAY_MS, cleanUpUnlessUndoIsOffered),
+    runtime.toasts.subscribe(() => {
+      if (isPostponed) cleanUpUnlessUndoIsOffered();
+    }),
+  ]);
 }
 
 /** Returns the id of the new list, or null, having changed nothing, if no list can be added. */

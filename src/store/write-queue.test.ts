@@ -1,5 +1,5 @@
-import { createFakeStorage } from '../../test/fakes/storage';
 import { createWriteQueue } from './write-queue';
+import { createFakeStorage } from '../../test/fakes/storage';
 
 test('the writes of one synchronous block share one transaction', async () => {
   const storage = createFakeStorage();

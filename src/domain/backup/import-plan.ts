@@ -57,8 +57,6 @@ export function countItems(records: readonly StoredRecord[]): number {
   return new Set(itemIds).size;
 }
 
-export type RecordCounts = ReturnType<typeof countRecords>;
-
 export function countRecords(records: readonly StoredRecord[]) {
   const countKind = (kind: RecordKind) => records.filter((record) => record.kind === kind).length;
   const countField = (name: string) =>

@@ -3,15 +3,15 @@ import { useRef, type ComponentRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 
+import { DeleteDataRow } from './DeleteDataRow';
+import { AppearanceRow, LanguageRow } from './PreferenceRows';
+import { SyncRow } from './SyncRow';
+import { TasteProfileRow } from './TasteProfileRow';
 import { PrivacySwitches } from '../../components/PrivacySwitches';
 import { Screen, TabTitle, TopBar } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SettingsGroup, SettingsRow } from '../../components/Settings';
 import { useAppNavigation } from '../../navigation/routes';
-import { DeleteDataRow } from './DeleteDataRow';
-import { AppearanceRow, LanguageRow } from './PreferenceRows';
-import { SyncRow } from './SyncRow';
-import { TasteProfileRow } from './TasteProfileRow';
 
 export function MoreScreen() {
   const { t } = useTranslation();
