@@ -27,13 +27,16 @@ const CAPTION_HEIGHT = 0.27;
 const TILES_PER_TASK = 12;
 
 function drawBackground({ canvas }: Artboard, { width, height }: TierImageContent['page']) {
-  const frame = { x: 0, y: 0, width, height };
-  fillFrame(canvas, frame, colors.background);
+  fillFrame(canvas, { x: 0, y: 0, width, height }, colors.background);
   const glows = [
     { center: { x: 0, y: 0 }, color: colors.inversePrimary, opacity: 0.6 },
     { center: { x: width, y: height }, color: COLORS.light.favorite, opacity: 0.25 },
   ];
-  glows.forEach((glow) => drawGlow(canvas, frame, { ...glow, radius: width }));
+  for (const glow of glows) {
+    // Only within its radius, because a gradient over a whole tall page is slow on the CPU.
+    const frame = { x: 0, y: glow.center.y - width, width, height: 2 * width };
+    drawGlow(canvas, frame, { ...glow, radius: width });
+  }
 }
 
 function drawHeader({ canvas, fonts }: Artboard, content: TierImageContent, logo: SkImage) {
