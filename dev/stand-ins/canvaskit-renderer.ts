@@ -1,6 +1,5 @@
 import { Asset } from 'expo-asset';
 
-import { loadFonts } from './load-fonts';
 import logo from '../../assets/icon.png';
 import arabicFont from '../../server/internal/typeset/fonts/IBMPlexSansArabic-Bold.ttf';
 import latinFont from '../../server/internal/typeset/fonts/Inter-ExtraBold.ttf';
@@ -8,6 +7,7 @@ import emojiFont from '../../server/internal/typeset/fonts/NotoEmoji-Bold.ttf';
 import hebrewFont from '../../server/internal/typeset/fonts/NotoSansHebrew-ExtraBold.ttf';
 import { renderPageWithSkia } from '../../src/services/tier-image/skia-renderer';
 import type { TierImageRenderer } from '../../src/services/tier-image-renderer';
+import { loadFonts } from '../../test/load-fonts';
 
 const getUri = (assetId: number) => Asset.fromModule(assetId).uri;
 

@@ -8,8 +8,8 @@ import { readFileSync } from 'node:fs';
 import { Skia } from '@shopify/react-native-skia';
 
 import { renderPageWithSkia } from './skia-renderer';
-import { loadFonts } from '../../../dev/stand-ins/load-fonts';
 import { buildFlavor } from '../../../test/builders';
+import { loadFonts } from '../../../test/load-fonts';
 import { buildFlavorRows } from '../../../test/tier-lists';
 import { layOutTierImage } from '../../domain/tier-image-layout';
 

@@ -1,6 +1,6 @@
 import { loadData, Skia, type DataSourceParam } from '@shopify/react-native-skia';
 
-import type { Fonts } from '../../src/services/tier-image/draw-text';
+import type { Fonts } from '../src/services/tier-image/draw-text';
 
 /** CanvasKit has no system fonts. Each of `sources` is the fallback of the preceding ones. */
 export async function loadFonts(sources: DataSourceParam[]): Promise<Fonts> {
