@@ -2,13 +2,15 @@
 async function accessCloud(newEntry) {
   const waitForResult = (request) =>
     new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-  const database = await waitForResult(indexedDB.open('cloud'));
+  const openRequest = indexedDB.open('cloud');
+  // A test can get here before the app's first sync has created the store.
+  openRequest.onupgradeneeded = () => openRequest.result.createObjectStore('files');
+  const database = await waitForResult(openRequest);
   const store = database.transaction('files', 'readwrite').objectStore('files');
   if (newEntry) store.put(newEntry.text, newEntry.fileName);
   return waitForResult(store.getAll());
 }
 
-/** The app has to have synced once, which creates the stand-in's database. */
 export function readCloudTexts(page) {
   return page.evaluate(accessCloud, null);
 }
