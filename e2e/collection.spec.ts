@@ -34,7 +34,7 @@ test('acceptance check 7: sampler box', async ({ page, openApp }) => {
 test('acceptance check 8: random pick', async ({ page, openApp }) => {
   for (const flavorId of ['monster-mango-loco', 'lmnt-citrus-salt']) {
     await openApp(`/flavors/${flavorId}`);
-    await page.getByLabel('In stock', { exact: true }).click();
+    await page.getByLabel('In stock', { exact: true }).check();
   }
   await openCollectionTab(page, 'In stock 2');
 

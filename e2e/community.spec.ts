@@ -1,4 +1,4 @@
-import { dismissCardUnlocks } from './support/cards';
+import { preventCardUnlocks } from './support/cards';
 import { rateAsOtherDevice } from './support/community';
 import { expect, test } from './support/fixtures';
 
@@ -7,7 +7,7 @@ const FLAVOR_PATH = `/flavors/${FLAVOR_ID}`;
 const SCORE_10 = ['Taste: Thumbs up'];
 const SCORE_5 = ['Taste: Thumbs up', 'Aroma: Thumbs down'];
 
-test.beforeEach(({ page }) => dismissCardUnlocks(page));
+test.beforeEach(({ server }) => preventCardUnlocks(server));
 
 const getCommunitySwitch = (page) => page.getByRole('switch', { name: /^Community/ });
 const getAverage = (page) => page.getByLabel(/^Community average/);

@@ -1,4 +1,4 @@
-import { dismissCardUnlocks } from './support/cards';
+import { preventCardUnlocks } from './support/cards';
 import { expect, test } from './support/fixtures';
 import { shareFirstLink } from './support/tier-sharing';
 
@@ -22,6 +22,7 @@ async function tourCatalog(page) {
       .first()
       .click();
     await rateOpenFlavor(page);
+    if (name === 'Mango Loco') await pressButton(page, 'Add to collection');
     await page.getByRole('checkbox', { name: 'In stock' }).click();
     await page.getByRole('textbox', { name: 'Private note' }).fill(NOTE);
     await pressButton(page, 'Back');
@@ -94,7 +95,7 @@ test('with both switches off, a tour requests only the catalog, images and its s
   const isExternal = (url) => /^(http|ws)/.test(url) && new URL(url).host !== new URL(baseURL).host;
   page.on('request', (request) => isExternal(request.url()) && requests.push(request));
   page.on('websocket', (socket) => isExternal(socket.url()) && socketUrls.push(socket.url()));
-  await dismissCardUnlocks(page);
+  await preventCardUnlocks(server, { exceptId: 'first-sip' });
 
   await openApp('/', { demo: null });
   await pressButton(page, 'Skip');

@@ -1,4 +1,4 @@
-import { dismissCardUnlocks } from './support/cards';
+import { preventCardUnlocks } from './support/cards';
 import { readCloudTexts } from './support/cloud';
 import { expect, test } from './support/fixtures';
 
@@ -10,7 +10,7 @@ const getNoteField = (page) => page.getByRole('textbox', { name: 'Private note' 
 /** A browser tab with its own storage. All tabs of a context share the stand-in cloud. */
 async function createDevice(context, server, deviceName) {
   const page = await context.newPage();
-  await dismissCardUnlocks(page);
+  await preventCardUnlocks(server);
 
   async function open(path) {
     const options = { server: server.url, demo: 'empty', cloud: 'icloud', device: deviceName };

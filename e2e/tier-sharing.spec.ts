@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import AxeBuilder from '@axe-core/playwright';
 
-import { dismissCardUnlocks } from './support/cards';
+import { preventCardUnlocks } from './support/cards';
 import { expect, test } from './support/fixtures';
 import { createLink, getShareOption, openShareSheet, shareFirstLink } from './support/tier-sharing';
 
@@ -41,7 +41,7 @@ async function selectListAction(page, actionName) {
   await getButton(page, actionName).click();
 }
 
-test.beforeEach(({ page }) => dismissCardUnlocks(page));
+test.beforeEach(({ server }) => preventCardUnlocks(server));
 
 test('acceptance check 6: share link preview', async ({ page, openApp }) => {
   await openApp('/tiers/demo-1', DEMO);

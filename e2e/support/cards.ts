@@ -14,3 +14,12 @@ export async function dismissCardUnlocks(page: Page): Promise<void> {
   // The first button is "Skip" for several cards and "Add to collection" for one.
   await page.addLocatorHandler(overlay, () => overlay.getByRole('button').first().click());
 }
+
+/** For tests of other features: an unlock opens after a delay, and can swallow a click. */
+export async function preventCardUnlocks(server, { exceptId = '' } = {}) {
+  const unreachableRule = { type: 'tried', count: 10_000 };
+  await server.query('UPDATE cards SET unlock_rule = $1 WHERE id <> $2', [
+    unreachableRule,
+    exceptId,
+  ]);
+}
