@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import Animated, { interpolate, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, withTiming, type SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../../components/AppText';
@@ -11,7 +11,8 @@ import { useAppNavigation } from '../../navigation/routes';
 import { createStyles } from '../../theme/theme';
 import { RADIUS, SPACING, TOUCH_TARGET } from '../../theme/tokens';
 
-const FADE_DISTANCE = 60;
+const FADE_OFFSET_RATIO = 0.6;
+const FADE_DURATION_MS = 150;
 const PHOTO_PEEK = 40;
 
 function useHeroHeight(): number {
@@ -52,15 +53,15 @@ interface DetailHeaderProps {
   scrollOffset: SharedValue<number>;
 }
 
-/** Back floats over the hero; a bar with the name fades in once the hero has scrolled away. */
+/** Back floats over the hero; a bar with the name fades in once most of the hero is gone. */
 export function DetailHeader({ title, scrollOffset }: DetailHeaderProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
-  const fadeEnd = useHeroHeight() - TOUCH_TARGET;
+  const fadeOffset = useHeroHeight() * FADE_OFFSET_RATIO;
   const fadeStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(scrollOffset.get(), [fadeEnd - FADE_DISTANCE, fadeEnd], [0, 1], 'clamp'),
+    opacity: withTiming(scrollOffset.get() > fadeOffset ? 1 : 0, { duration: FADE_DURATION_MS }),
   }));
   return (
     <View style={styles.header}>
